@@ -1,0 +1,58 @@
+export const common = {
+  appName: 'Stumpage',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  next: 'Next',
+  none: 'None',
+  notes: 'Notes',
+  retry: 'Retry',
+  save: 'Save',
+  openSystemSettings: 'Open settings',
+  stumps: 'Stumps',
+  total: 'Total',
+  value: 'Value',
+  volume: 'Volume',
+  stumpTitle: 'Stump {{number}}',
+  stumpCount_one: '{{count, number}} stump',
+  stumpCount_other: '{{count, number}} stumps',
+  photoCount_one: '{{count, number}} photo',
+  photoCount_other: '{{count, number}} photos',
+  discardChanges: {
+    title: 'Discard changes?',
+    message: 'What you entered here has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+} as const;
+
+export const errors = {
+  saveFailed: 'Could not save. Nothing was lost; try again.',
+  diskFull: 'Not enough space to save. Free some space and try again; nothing was lost.',
+  actionFailedTitle: 'Nothing was changed',
+  actionFailed: 'That did not work. Try again.',
+  loadFailedTitle: 'Could not load this',
+  loadFailed: 'Your records are unchanged. Try again.',
+  databaseFailedTitle: 'Could not open your records',
+  databaseFailed: 'Nothing was deleted. Check that the phone has free space, then try again.',
+  databaseNewer:
+    'They were saved by a newer version of Stumpage. Update the app to open them. Nothing was deleted.',
+  renderFailedTitle: 'Something went wrong',
+  renderFailed: 'Your saved records are safe. Retry takes you back to your inventories.',
+} as const;
+
+export const validation = {
+  empty: 'Enter a number',
+  notANumber: 'Use digits only, with a comma or a point for decimals',
+  multipleSeparators: 'Use one decimal separator and none for thousands',
+  tooManyDecimals: 'Use at most 2 decimals and no separator for thousands',
+  tooLong: 'Use at most {{max, number}} characters; this has {{length, number}}',
+  nameRequired: 'Enter a name',
+  priceRequired: 'Enter the price per m³',
+  priceTooHigh: 'The price can be at most {{max, number}}',
+  currency: 'Use a three-letter currency code, such as RON or EUR',
+} as const;

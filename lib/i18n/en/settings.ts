@@ -1,0 +1,78 @@
+export const settings = {
+  title: 'Settings',
+  notSet: 'Not set',
+  newInventories: 'New inventories',
+  newInventoriesNote: 'Existing inventories keep their own price, type, rounding and table.',
+  defaultPrice: 'Default price',
+  defaultPriceNote: 'Leave the price empty to enter it for each inventory.',
+  defaultFunctionalType: 'Default functional type',
+  rounding: 'Volume rounding',
+  roundingSample:
+    'The number of decimals changes the value. Sample: {{species}}, {{diameters}} cm, {{price}} {{multiplier}}.',
+  measuring: 'Measuring',
+  diameterLimits: 'Diameter limits',
+  diameterLimitsSummary: '{{min}} to {{max}} cm, ratio up to {{ratio}}',
+  diameterLimitsNote:
+    'A diameter outside the limits cannot be saved. A ratio between D1 and D2 above the maximum gives a warning. Saved stumps do not change.',
+  minDiameter: 'Minimum diameter',
+  maxDiameter: 'Maximum diameter',
+  maxRatio: 'Maximum ratio',
+  units: 'Units',
+  unitsNote: 'Diameters in cm, volumes in m³',
+  reports: 'Reports',
+  inspectorName: 'Inspector name',
+  inspectorNameNote: 'Printed on PDF reports.',
+  language: 'Language',
+  about: 'About',
+  version: 'Version',
+  privacy: 'Privacy',
+  privacyStatement:
+    'Stumpage has no account and collects nothing. Records leave this phone only in files that you export or in your own iPhone backup. Check for update downloads a table and sends none of your records.',
+  mapData: 'Map data',
+  mapCredits: 'Natural Earth (public domain) and GeoNames (CC BY 4.0), simplified.',
+  errors: {
+    minTooLow: 'The minimum must be at least {{limit}} cm, where the legal table starts',
+    minNotBelowMax: 'The minimum must be below the maximum',
+    maxTooHigh: 'The maximum can be at most {{limit}} cm',
+    ratioTooLow: 'The ratio must be at least 1',
+  },
+} as const;
+
+export const coefficients = {
+  title: 'Coefficient table',
+  listTitle: 'Coefficient tables',
+  listNote:
+    'An inventory keeps the table it was created with, so every version stays on this phone.',
+  versionAndDate: '{{version}} · in effect from {{date}}',
+  inventoryCount_one: 'Used by {{count, number}} inventory',
+  inventoryCount_other: 'Used by {{count, number}} inventories',
+  active: 'Used for new inventories',
+  activate: 'Use for new inventories',
+  tryTable: 'Try this table',
+  practiceNote: 'Practice only. Nothing here is saved.',
+  enterPrice: 'Enter a price and both diameters to see each step.',
+  formulaMethod:
+    'Volume in m³ = a × d² + b × d + c, where d is the average diameter over bark in cm. A negative result counts as 0.',
+  classMethod:
+    'The class of the average diameter over bark gives the volume and the damage factor k. A class includes its upper limit.',
+  diameterColumn: 'Diameter, cm',
+  volumeColumn: 'Volume, m³',
+  factorColumn: 'Factor k',
+  barkFactor: 'Bark factor',
+  functionalTypes: 'Functional types',
+  qualityClasses: 'Quality classes',
+  checkForUpdate: 'Check for update',
+  update: {
+    activated: 'Updated to {{version}}. New inventories will use it.',
+    storedInactive:
+      'Table {{version}} is older than the active one. It was stored but not activated.',
+    alreadyStored: 'Already up to date.',
+    versionConflict: 'Table refused: version {{version}} is already stored with different numbers.',
+    notYetEffective: 'Table {{version}} is not in effect until {{date}}. Check again then.',
+    invalid: 'The downloaded table is not valid. Your table is unchanged.',
+    timedOut: 'The request timed out. Try again with a better signal.',
+    unreachable: 'Could not reach the server. Check your connection.',
+    refused: 'The server refused the request. Try again later.',
+    notConfigured: 'This build has no update address. New tables come with app updates.',
+  },
+} as const;

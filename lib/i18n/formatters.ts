@@ -1,0 +1,65 @@
+/** Numbers are formatted from their digits. Intl.NumberFormat would round them to doubles. */
+import { AMOUNT_DECIMAL_PLACES } from '@/constants/limits';
+import { toDecimal, type Decimal } from '@/lib/calculation/decimal';
+import type { IsoDate } from '@/lib/model/iso-date';
+
+import type { Language } from './language';
+
+const CONVENTIONS = {
+  en: { dateLocale: 'en-GB', decimalSeparator: '.', groupSeparator: ',' },
+  ro: { dateLocale: 'ro-RO', decimalSeparator: ',', groupSeparator: '.' },
+};
+
+export function createFormatters(language: Language) {
+  const { dateLocale, decimalSeparator, groupSeparator } = CONVENTIONS[language];
+  // An IsoDate parses as UTC midnight, so it is formatted in UTC.
+  const dateFormat = new Intl.DateTimeFormat(dateLocale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+
+  /** Never rounds: it prints every significant digit, padded to `minDecimalPlaces`. */
+  function formatDecimal(value: Decimal | number, minDecimalPlaces = 0): string {
+    const [integerDigits = '', fractionDigits = ''] = toDecimal(value).split('.');
+    const integerPart = integerDigits.replace(/\B(?=(\d{3})+$)/g, groupSeparator).replace('-', '−');
+    const fractionPart = fractionDigits.padEnd(minDecimalPlaces, '0');
+    return fractionPart ? integerPart + decimalSeparator + fractionPart : integerPart;
+  }
+
+  function formatAmount(amount: Decimal): string {
+    return formatDecimal(amount, AMOUNT_DECIMAL_PLACES);
+  }
+
+  function formatDiameterClass(
+    lowerBoundCm: Decimal | number | null,
+    upperBoundCm: Decimal | number | null,
+  ): string {
+    if (upperBoundCm === null) return `> ${formatDecimal(lowerBoundCm ?? 0)}`;
+    if (lowerBoundCm === null) return `≤ ${formatDecimal(upperBoundCm)}`;
+    return `${formatDecimal(lowerBoundCm)}–${formatDecimal(upperBoundCm)}`;
+  }
+
+  function formatDate(date: IsoDate): string {
+    return dateFormat.format(new Date(date));
+  }
+
+  return {
+    formatDecimal,
+    formatAmount,
+    formatDiameterClass,
+    formatDate,
+    formatVolume: (volumeM3: Decimal, decimalPlaces: number) =>
+      formatDecimal(volumeM3, decimalPlaces),
+    formatDiameter: (diameterCm: Decimal) => formatDecimal(diameterCm, 1),
+    formatDiameterPair: (d1Cm: Decimal, d2Cm: Decimal) =>
+      `${formatDecimal(d1Cm)} / ${formatDecimal(d2Cm)}`,
+    formatPrice: (pricePerM3: Decimal, currency: string) =>
+      `${formatAmount(pricePerM3)}\u00a0${currency}/m³`,
+    formatMultiplier: (multiplier: Decimal | number) => `×\u00a0${formatDecimal(multiplier)}`,
+    /** For a text field: no digit grouping, which parseDecimalInput rejects. */
+    formatDecimalInput: (value: Decimal | null) =>
+      value === null ? '' : toDecimal(value).replace('.', decimalSeparator),
+  };
+}

@@ -1,0 +1,31 @@
+import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
+import { getSpeciesGroup } from '@/lib/coefficients/table-lookup';
+
+import { createFormatters } from './formatters';
+import { i18n } from './i18n';
+import type { Language } from './language';
+
+function createLocalizer(language: Language) {
+  const t = i18n.getFixedT(language);
+
+  /** Returns the label of a coefficient table entry. */
+  function getLabel({ label, labelRo }: { label: string; labelRo?: string }): string {
+    return language === 'ro' && labelRo ? labelRo : label;
+  }
+
+  return {
+    ...createFormatters(language),
+    language,
+    t,
+    getLabel,
+    getSpeciesLabel: (table: CoefficientTable, code: string) =>
+      getLabel(getSpeciesGroup(table, code)),
+    getTableName: ({ label, labelRo, version }: CoefficientTable) =>
+      getLabel({ label: label ?? t('calculation.unnamedTable', { version }), labelRo }),
+  };
+}
+
+/** The messages and the number and date formats of one language. */
+export type Localizer = ReturnType<typeof createLocalizer>;
+
+export const localizers = { en: createLocalizer('en'), ro: createLocalizer('ro') };

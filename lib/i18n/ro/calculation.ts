@@ -1,0 +1,38 @@
+import type { RomanianMessages } from '../message-types';
+
+export const calculation: RomanianMessages['calculation'] = {
+  title: 'Cum se calculează',
+  chartTitle: '{{species}} · volum după diametru',
+  enterDiameters: 'Introdu ambele diametre ca să vezi fiecare pas.',
+  tableReference: '{{table}} · în vigoare din {{date}}',
+  unnamedTable: 'Tabelul {{version}}',
+  viewTable: 'Vezi tabelul de coeficienți',
+  steps: {
+    average: 'Diametru mediu',
+    noBarkCorrection: 'Acest tabel nu aplică o corecție pentru coajă',
+    bark: 'Diametru cu coajă, d',
+    measuredOverBark: 'Măsurat cu coajă, deci fără corecție',
+    barkFormula: 'diametru mediu × factor de coajă',
+    clamp: 'Limita inferioară',
+    clampRule: 'Formula dă un volum negativ, care se consideră 0',
+    diameterClass: 'Categorie de diametre',
+    boundedClass: 'Peste {{lower}} cm, până la {{upper}} cm inclusiv',
+    unboundedClass: 'Peste {{lower}} cm, ultima categorie din tabel',
+    damageFactor: 'factor k',
+    rounding: 'Volum rotunjit',
+    roundingRule_one: '{{count}} zecimală; jumătatea se rotunjește în sus',
+    roundingRule_few: '{{count}} zecimale; jumătatea se rotunjește în sus',
+    roundingRule_other: '{{count}} de zecimale; jumătatea se rotunjește în sus',
+    valueFormula: 'volum × preț × tip funcțional × calitate',
+    valueRounding: '= {{product}}, rotunjit la 2 zecimale',
+    noQualityCorrection: 'Acest tabel nu aplică o corecție de calitate',
+    noQualityClass: 'Fără clasă de calitate, factorul este 1',
+  },
+  legalDamage: {
+    title: 'Prejudiciu forestier',
+    treeDamage: 'Pagubă',
+    lostFunctions: 'Valoarea funcțiilor nerealizate ale pădurii',
+    note: 'Fără TVA. Este o sumă separată, care nu se adună la valoare.',
+    rounding: 'Fiecare parte se rotunjește la 2 zecimale.',
+  },
+};

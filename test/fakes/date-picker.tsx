@@ -1,0 +1,5 @@
+import { TextInput } from 'react-native';
+
+export function FakeDatePicker({ value, onChange }) {
+  return <TextInput aria-label="Calendar" value={value} onChangeText={onChange} />;
+}
