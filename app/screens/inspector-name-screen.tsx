@@ -1,0 +1,28 @@
+import { SettingsForm } from '@/components/settings/settings-form';
+import { TextField } from '@/components/ui/text-field';
+import { createInspectorNameSchema } from '@/lib/forms/settings-forms';
+import { useLocalizer } from '@/lib/i18n/use-localizer';
+
+export function InspectorNameScreen() {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  return (
+    <SettingsForm
+      title={t('settings.reports')}
+      note={t('settings.inspectorNameNote')}
+      schema={createInspectorNameSchema(localizer)}
+      getInitialValues={({ inspectorName }) => ({ inspectorName: inspectorName ?? '' })}
+    >
+      {(control) => (
+        <TextField
+          control={control}
+          name="inspectorName"
+          label={t('settings.inspectorName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus
+        />
+      )}
+    </SettingsForm>
+  );
+}

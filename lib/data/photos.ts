@@ -1,0 +1,5 @@
+import { useRepositories } from './repositories-context';
+
+export function useCountInventoryPhotos() {
+  return useRepositories().photoRepo.countInventoryPhotos;
+}

@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** A navigation, a query and its notification each take one timer tick. */
+const FLUSH_TICK_COUNT = 6;
+
+/** Advances the fake clock that `renderApp` installs. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets the queries and renders that follow an action complete. */
+export async function flushUpdates() {
+  for (let tick = 0; tick < FLUSH_TICK_COUNT; tick += 1) await advanceTime(1);
+}
+
+/** Presses the last match, which is the one in a dialog or a sheet if there are two. */
+export async function pressControl(role, name) {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await flushUpdates();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Sends two presses before React renders again. */
+export async function doubleTapButton(name) {
+  const button = await screen.findByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  fireEvent(input, 'focus');
+  fireEvent.changeText(input, text);
+  await flushUpdates();
+}
+
+export async function enterDiameters(d1Text, d2Text) {
+  await enterText('D1', d1Text);
+  await enterText('D2', d2Text);
+}
