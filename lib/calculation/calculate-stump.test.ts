@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { standInTable } from '@/dev/stand-ins/coefficient-source';
 import { bundledTable } from '@/lib/coefficients/bundled-table';

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { calculateStump } from '@/lib/calculation/calculate-stump';
 import { roundAmount, roundDecimal, sumDecimals } from '@/lib/calculation/decimal';

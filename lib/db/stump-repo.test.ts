@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { MAX_STUMPS_PER_INVENTORY } from '@/constants/limits';
 import { calculateStump } from '@/lib/calculation/calculate-stump';
