@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'supercluster',
   'kdbush',
+  'p-timeout',
 ];
 
 const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
@@ -26,6 +27,7 @@ function createProject(platform, testMatch) {
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
+      '\\.mjs$': 'babel-jest',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

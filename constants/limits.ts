@@ -4,6 +4,10 @@ export const MAX_STUMP_NUMBER = 999_999;
 export const MAX_PHOTOS_PER_STUMP = 10;
 export const MAX_PHOTOS_PER_REPORT = 600;
 
+export const LOCATION_TIMEOUT_MS = 20_000;
+/** A less accurate fix gives a warning. */
+export const MAX_GOOD_ACCURACY_M = 30;
+
 // Text lengths count Unicode code points, as SQLite's length() does.
 export const MAX_NAME_LENGTH = 80;
 /** Applies to labels and photo captions. */

@@ -13,6 +13,7 @@ const lightColors = {
   growthRing: '#CDB98C',
   warning: '#7A4E00',
   error: '#96301F',
+  water: '#CFDEE3',
   userPosition: '#2B6594',
   scrim: '#191C1980',
 };
@@ -35,6 +36,7 @@ const darkColors: ThemeColors = {
   growthRing: '#6B6244',
   warning: '#E6BC62',
   error: '#F0A08F',
+  water: '#161E22',
   userPosition: '#8DBDE6',
   scrim: '#000000A6',
 };

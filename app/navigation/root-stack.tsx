@@ -6,6 +6,7 @@ import { CoefficientTablesScreen } from '@/app/screens/coefficient-tables-screen
 import { DefaultPriceScreen } from '@/app/screens/default-price-screen';
 import { DiameterLimitsScreen } from '@/app/screens/diameter-limits-screen';
 import { EditInventoryScreen } from '@/app/screens/edit-inventory-screen';
+import { GalleryPhotoScreen } from '@/app/screens/gallery-photo-screen';
 import { InspectorNameScreen } from '@/app/screens/inspector-name-screen';
 import { InventoriesScreen } from '@/app/screens/inventories-screen';
 import { InventoryDetailScreen } from '@/app/screens/inventory-detail-screen';
@@ -33,6 +34,7 @@ export function RootStack() {
         <Stack.Screen name="EditInventory" component={EditInventoryScreen} />
         <Stack.Screen name="InventoryDetail" component={InventoryDetailScreen} />
         <Stack.Screen name="StumpEditor" component={StumpEditorStack} />
+        <Stack.Screen name="GalleryPhoto" component={GalleryPhotoScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="DefaultPrice" component={DefaultPriceScreen} />
         <Stack.Screen name="DiameterLimits" component={DiameterLimitsScreen} />

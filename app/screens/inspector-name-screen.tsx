@@ -1,5 +1,5 @@
+import { InspectorNameField } from '@/components/settings/inspector-name-field';
 import { SettingsForm } from '@/components/settings/settings-form';
-import { TextField } from '@/components/ui/text-field';
 import { createInspectorNameSchema } from '@/lib/forms/settings-forms';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
@@ -13,16 +13,7 @@ export function InspectorNameScreen() {
       schema={createInspectorNameSchema(localizer)}
       getInitialValues={({ inspectorName }) => ({ inspectorName: inspectorName ?? '' })}
     >
-      {(control) => (
-        <TextField
-          control={control}
-          name="inspectorName"
-          label={t('settings.inspectorName')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          autoFocus
-        />
-      )}
+      {(control) => <InspectorNameField control={control} autoFocus />}
     </SettingsForm>
   );
 }

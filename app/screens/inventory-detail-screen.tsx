@@ -1,5 +1,7 @@
+import { useState } from 'react';
+
 import { InventoryTabs } from '@/app/navigation/inventory-tabs';
-import { InventoryHeader } from '@/components/inventory/inventory-header';
+import { ExportSheet } from '@/components/export/export-sheet';
 import { Button } from '@/components/ui/button';
 import { QueryScreen } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -11,6 +13,7 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 export function InventoryDetailScreen({ route, navigation }: ScreenProps<'InventoryDetail'>) {
   const { inventoryId } = route.params;
   const { t } = useLocalizer();
+  const [isExportOpen, setIsExportOpen] = useState(false);
 
   return (
     <QueryScreen query={useInventoryDetail(inventoryId)}>
@@ -22,9 +25,15 @@ export function InventoryDetailScreen({ route, navigation }: ScreenProps<'Invent
               label={t('common.edit')}
               onPress={() => navigation.navigate('EditInventory', { inventoryId })}
             />
+            <Button
+              variant="text"
+              icon="share"
+              label={t('exporting.title')}
+              onPress={() => setIsExportOpen(true)}
+            />
           </ScreenHeader>
-          <InventoryHeader detail={detail} />
-          <InventoryTabs inventory={detail.inventory} />
+          <InventoryTabs detail={detail} />
+          {isExportOpen && <ExportSheet summary={detail} onClose={() => setIsExportOpen(false)} />}
         </Screen>
       )}
     </QueryScreen>

@@ -1,8 +1,7 @@
 import { KeyFigures } from '@/components/ui/key-figures';
 import type { StumpCalculation } from '@/lib/calculation/calculate-stump';
+import { NO_VALUE } from '@/lib/i18n/text';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
-
-const NO_VALUE = '–';
 
 interface StumpKeyFiguresProps {
   /** Null shows dashes. */

@@ -7,11 +7,8 @@ import { MAX_FONT_SCALE, spacing, type TextVariant } from '@/constants/theme';
 import type { DiameterClass } from '@/lib/coefficients/coefficient-table';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
-/** The law prints volumes and factors with three decimals. */
-const MIN_DECIMAL_PLACES = 3;
-
 export function DiameterClassTable({ classes }: { classes: DiameterClass[] }) {
-  const { t, formatDecimal, formatDiameterClass } = useLocalizer();
+  const { t, formatDiameterClass, formatTableFigure } = useLocalizer();
   return (
     <GroupedList>
       <TableRow
@@ -28,8 +25,8 @@ export function DiameterClassTable({ classes }: { classes: DiameterClass[] }) {
           variant="option"
           cells={[
             formatDiameterClass(classes[index - 1]?.maxDiameterCm ?? null, maxDiameterCm),
-            formatDecimal(volumeM3, MIN_DECIMAL_PLACES),
-            formatDecimal(damageFactor, MIN_DECIMAL_PLACES),
+            formatTableFigure(volumeM3),
+            formatTableFigure(damageFactor),
           ]}
         />
       ))}

@@ -3,12 +3,14 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { DraftLabel } from '@/components/stump/draft-banner';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Divider, layout, Row, useSurfaceStyles } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { createStyleHook } from '@/components/ui/use-theme';
 import { CORNER_RADIUS, spacing } from '@/constants/theme';
+import { useDraft } from '@/lib/data/drafts';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import type { InventorySummary } from '@/lib/model/inventory';
 import { useAppNavigation } from '@/lib/navigation/routes';
@@ -25,6 +27,7 @@ export function InventoryCard({ summary }: { summary: InventorySummary }) {
   const surfaces = useSurfaceStyles();
   const navigation = useAppNavigation();
   const confirmAndDelete = useInventoryDeletion(summary);
+  const draft = useDraft(inventory.id);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [inventory.id]);
 
@@ -73,6 +76,7 @@ export function InventoryCard({ summary }: { summary: InventorySummary }) {
           </View>
           <Icon name="chevron-right" color="onSurface" />
         </Row>
+        {draft && <DraftLabel draft={draft} />}
         <Divider />
         <InventoryTotals inventory={inventory} totals={totals} variant="heading" />
       </Touchable>

@@ -51,6 +51,15 @@ export function InventoryHeader({ detail }: { detail: InventoryDetail }) {
   );
 }
 
+export function CompactInventoryHeader({ name }: { name: string }) {
+  return (
+    <AppText variant="heading" role="heading" numberOfLines={1} style={styles.compactName}>
+      {name}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
+  compactName: { flexShrink: 0, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
   totals: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -6,6 +6,8 @@ import { useDeleteStump } from '@/lib/data/stumps';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import type { Stump } from '@/lib/model/stump';
 
+import { useFormPhotos } from './use-form-photos';
+
 interface DeleteStumpButtonProps {
   stump: Stump;
   onDeleted: () => void;
@@ -17,7 +19,7 @@ export function DeleteStumpButton({ stump, onDeleted }: DeleteStumpButtonProps) 
   const showToast = useShowToast();
   const showWriteError = useShowWriteError();
   const { mutateAsync: deleteStump } = useDeleteStump();
-  const photoCount = 0;
+  const photoCount = useFormPhotos().photos.length;
 
   async function confirmAndDelete() {
     const choice = await showDialog({

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StumpKeyFigures } from '@/components/calculation/stump-key-figures';
 import { Button, IconButton } from '@/components/ui/button';
-import { layout, Row } from '@/components/ui/layout';
+import { ButtonRow, layout, Row } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import { useAppNavigation } from '@/lib/navigation/routes';
@@ -40,7 +40,7 @@ export function ResultBar({ isSaving, onSave, onSaveAndNext }: ResultBarProps) {
       {savedStump ? (
         <Button label={t('common.save')} disabled={isInvalid} isBusy={isSaving} onPress={onSave} />
       ) : (
-        <Row style={styles.buttons}>
+        <ButtonRow>
           <Button
             variant="outlined"
             label={t('common.save')}
@@ -55,7 +55,7 @@ export function ResultBar({ isSaving, onSave, onSaveAndNext }: ResultBarProps) {
             style={styles.nextButton}
             onPress={onSaveAndNext}
           />
-        </Row>
+        </ButtonRow>
       )}
     </>
   );
@@ -63,7 +63,6 @@ export function ResultBar({ isSaving, onSave, onSaveAndNext }: ResultBarProps) {
 
 const styles = StyleSheet.create({
   infoButton: { marginRight: -spacing.md },
-  buttons: { alignItems: 'stretch', flexWrap: 'wrap', rowGap: spacing.sm },
   saveButton: { flexGrow: 1 },
   nextButton: { flexGrow: 2, maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { CrossSection } from '@/components/calculation/cross-section';
 import { VolumeAndValue } from '@/components/inventory/volume-and-value';
+import { PhotoImage } from '@/components/photo/photo-image';
 import { AppText } from '@/components/ui/app-text';
 import { ListItem } from '@/components/ui/grouped-list';
 import { layout } from '@/components/ui/layout';
@@ -33,11 +34,15 @@ export function StumpRow({ stump, inventory, numberDigitCount, onPress }: StumpR
         {stump.number}
       </AppText>
       <View style={[layout.centered, styles.thumbnail]}>
-        <CrossSection
-          size={34}
-          aspectRatio={Number(stump.d1Cm) / Number(stump.d2Cm)}
-          overBark={stump.overBark}
-        />
+        {stump.thumbnailPath ? (
+          <PhotoImage path={stump.thumbnailPath} style={styles.thumbnail} />
+        ) : (
+          <CrossSection
+            size={34}
+            aspectRatio={Number(stump.d1Cm) / Number(stump.d2Cm)}
+            overBark={stump.overBark}
+          />
+        )}
       </View>
       <View style={layout.fill}>
         <ListItem

@@ -48,11 +48,13 @@ export function ListItem({ title, titleLineCount, description, children }: ListI
 /** A row that opens another screen or a sheet. */
 export function ListLink({
   onPress,
+  children,
   ...itemProps
 }: ListItemProps & Pick<TouchableProps, 'onPress'>) {
   return (
     <Touchable onPress={onPress}>
       <ListItem {...itemProps}>
+        {children}
         <Icon name="chevron-right" color="onSurfaceVariant" />
       </ListItem>
     </Touchable>

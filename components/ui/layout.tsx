@@ -18,6 +18,11 @@ export function Row({ gap = 'sm', style, ...viewProps }: StackProps) {
   return <View style={[layout.row, { columnGap: spacing[gap] }, style]} {...viewProps} />;
 }
 
+/** Buttons side by side, which wrap when they do not fit. Give each the `layout.grow` style. */
+export function ButtonRow(viewProps: ViewProps) {
+  return <View style={layout.wrappingRow} {...viewProps} />;
+}
+
 export function Divider() {
   return <View style={useSurfaceStyles().divider} />;
 }
@@ -25,11 +30,14 @@ export function Divider() {
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   /** Puts two children at opposite ends, and wraps the second when they do not fit. */
   spaceBetween: { justifyContent: 'space-between', flexWrap: 'wrap' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { textAlign: 'center' },
+  ignoresTouches: { pointerEvents: 'none' },
   pageMargin: { paddingHorizontal: spacing.page },
 });
 

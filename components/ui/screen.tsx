@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -43,6 +43,16 @@ export function ScreenFooter({ isDocked = false, children }: ScreenFooterProps) 
   );
 }
 
+/** A docked footer that stays above the keyboard. */
+export function StickyFooter({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={onLayout}>
+      <ScreenFooter isDocked={Boolean(children)}>{children}</ScreenFooter>
+    </KeyboardStickyView>
+  );
+}
+
 interface ScrollScreenProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
@@ -76,9 +86,7 @@ export function ScrollScreen({
           {children}
         </Column>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={handleFooterLayout}>
-        <ScreenFooter isDocked={Boolean(footer)}>{footer}</ScreenFooter>
-      </KeyboardStickyView>
+      <StickyFooter onLayout={handleFooterLayout}>{footer}</StickyFooter>
     </Screen>
   );
 }

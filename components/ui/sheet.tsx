@@ -14,12 +14,26 @@ import { createStyleHook } from './use-theme';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
-  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
-export function Sheet({ title, footer, onClose, children }: SheetProps) {
+export function Sheet({ footer, children, ...frameProps }: SheetProps & { footer?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Column gap="lg" style={styles.section}>
+          {children}
+        </Column>
+      </ScrollView>
+      {footer && <Column style={styles.section}>{footer}</Column>}
+    </SheetFrame>
+  );
+}
+
+/** A sheet without padding, for content that scrolls by itself. */
+export function SheetFrame({ title, onClose, children }: SheetProps) {
   const { t } = useLocalizer();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -39,12 +53,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
             </AppText>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Column gap="lg" style={styles.section}>
-              {children}
-            </Column>
-          </ScrollView>
-          {footer && <Column style={styles.section}>{footer}</Column>}
+          {children}
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -9,7 +9,7 @@ import { useShowDialog } from './dialog';
  * Asks before a form with unsaved changes is left by any route. Call the returned function before
  * navigating away from a form that has been saved or deleted.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => Promise<void>): () => void {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
@@ -23,7 +23,9 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       actions: [{ id: 'discard', label: t('common.discard'), isDestructive: true }],
       dismissLabel: t('common.discardChanges.keepEditing'),
     });
-    if (choice === 'discard') navigation.dispatch(action);
+    if (choice !== 'discard') return;
+    await onDiscard?.();
+    navigation.dispatch(action);
   }
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {

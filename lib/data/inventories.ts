@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { InventoryFields, Valuation } from '@/lib/model/inventory';
 
+import { useMutationWithFileCleanup } from './photo-files';
 import { useRecordQuery, useSnapshotQuery } from './queries';
 import { queryKeys } from './query-keys';
 import { useRepositories } from './repositories-context';
@@ -39,5 +40,5 @@ export function useUpdateInventory(inventoryId: string) {
 }
 
 export function useDeleteInventory() {
-  return useMutation({ mutationFn: useRepositories().inventoryRepo.deleteInventory });
+  return useMutationWithFileCleanup(useRepositories().inventoryRepo.deleteInventory);
 }

@@ -5,6 +5,7 @@ import type { AppServices } from '@/lib/services/app-services';
 import { useServices } from '@/lib/services/services-context';
 
 import { loadLanguage } from './language';
+import { deleteOrphanedFiles } from './photo-files';
 import { queryKeys } from './query-keys';
 
 /** Runs the launch tasks once. After a failure, `refetch` runs them again. */
@@ -16,5 +17,11 @@ export function useStartup() {
 async function runStartupTasks(services: AppServices): Promise<Repositories> {
   // The language comes first, so that a database error is shown in it.
   await loadLanguage();
-  return openRepositories(await services.openSqlConnection(), services.bundledTables);
+  const connection = await services.openSqlConnection();
+  const repositories = await openRepositories(connection, services.bundledTables);
+  // Cleanup ends before any screen can create a file. A failed one is repeated at the next launch.
+  await deleteOrphanedFiles(repositories.photoRepo, services.photoStorage)
+    .finally(services.exporter.deleteOldExports)
+    .catch(() => undefined);
+  return repositories;
 }

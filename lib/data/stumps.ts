@@ -1,12 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import type { StumpFormOutput } from '@/lib/forms/stump-form';
+import { isLocated } from '@/lib/geo/clustering';
 
-import type { DiameterLimits } from '@/lib/calculation/diameter-validation';
-import { createNextStumpValues, toStumpValues, type StumpFormValues } from '@/lib/forms/stump-form';
-import { useLocalizer } from '@/lib/i18n/use-localizer';
-import type { InventoryWithTable } from '@/lib/model/inventory';
-import type { Stump, StumpFields } from '@/lib/model/stump';
-
+import { useMutationWithFileCleanup } from './photo-files';
 import { useRecordQuery, useSnapshotQuery } from './queries';
 import { queryKeys } from './query-keys';
 import { useRepositories } from './repositories-context';
@@ -18,40 +13,22 @@ export function useStumpSummaries(inventoryId: string) {
   );
 }
 
-/** Everything that the stump form reads, so that a keystroke needs no database access. */
-export interface StumpFormData {
-  inventory: InventoryWithTable;
-  limits: DiameterLimits;
-  /** Null for a new stump. */
-  savedStump: Stump | null;
-  initialValues: StumpFormValues;
-}
-
-export function useStumpFormData(inventoryId: string, stumpId: string | null) {
-  const localizer = useLocalizer();
-  const { inventoryRepo, settingsRepo, stumpRepo } = useRepositories();
-
-  return useSnapshotQuery(async (): Promise<StumpFormData> => {
-    const inventory = await inventoryRepo.getInventory(inventoryId);
-    const savedStump = stumpId ? await stumpRepo.getStump(stumpId) : null;
-    const initialValues = savedStump
-      ? toStumpValues(savedStump, localizer)
-      : createNextStumpValues(
-          randomUUID(),
-          await stumpRepo.findLastStump(inventoryId),
-          inventory.coefficientTable,
-        );
-    return { inventory, limits: await settingsRepo.getSettings(), savedStump, initialValues };
+/** Reads the located stumps of an inventory, except the one with `stumpId`. */
+export function useOtherPins(inventoryId: string, stumpId: string) {
+  const { stumpRepo } = useRepositories();
+  return useSnapshotQuery(async () => {
+    const stumps = await stumpRepo.listStumpSummaries(inventoryId);
+    return stumps.filter(isLocated).filter(({ id }) => id !== stumpId);
   });
 }
 
 export function useSaveStump(inventoryId: string) {
   const { stumpRepo } = useRepositories();
-  return useMutation({
-    mutationFn: (fields: StumpFields) => stumpRepo.saveStump(inventoryId, fields),
-  });
+  return useMutationWithFileCleanup(({ photoChanges, ...fields }: StumpFormOutput) =>
+    stumpRepo.saveStump(inventoryId, fields, photoChanges),
+  );
 }
 
 export function useDeleteStump() {
-  return useMutation({ mutationFn: useRepositories().stumpRepo.deleteStump });
+  return useMutationWithFileCleanup(useRepositories().stumpRepo.deleteStump);
 }

@@ -12,11 +12,13 @@ import {
   type Totals,
   type Valuation,
 } from '@/lib/model/inventory';
+import type { PhotoPaths } from '@/lib/model/photo';
 
 import { requireRow, type Database, type Orm } from './database';
+import { selectReferencedPhotos } from './photo-references';
 import { calculateInventoryStumps, recalculateInventoryStumps } from './recalculation';
 import { sumColumn } from './scaled-decimal';
-import { coefficientTables, inventories, stumps } from './schema';
+import { coefficientTables, inventories, stumpDrafts, stumps } from './schema';
 
 export interface InventoryRepo {
   /** Newest date first. */
@@ -28,7 +30,8 @@ export interface InventoryRepo {
   previewTotals: (inventoryId: string, valuation: Valuation) => Promise<Totals>;
   /** Recalculates every stump in the same transaction if the valuation changed. */
   updateInventory: (inventoryId: string, fields: InventoryFields) => Promise<void>;
-  deleteInventory: (inventoryId: string) => Promise<void>;
+  /** Resolves with the photos whose files can now be deleted. */
+  deleteInventory: (inventoryId: string) => Promise<PhotoPaths[]>;
 }
 
 const totalsSelection = {
@@ -86,7 +89,12 @@ export function createInventoryRepo({ runQuery, runTransaction }: Database): Inv
 
     deleteInventory: (inventoryId) =>
       runTransaction(async (orm) => {
+        const removedPhotos = await selectReferencedPhotos(orm, {
+          stumpFilter: eq(stumps.inventoryId, inventoryId),
+          draftFilter: eq(stumpDrafts.inventoryId, inventoryId),
+        });
         await orm.delete(inventories).where(eq(inventories.id, inventoryId));
+        return removedPhotos;
       }),
   };
 }

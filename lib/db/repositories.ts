@@ -2,6 +2,7 @@ import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
 
 import { createCoefficientTableRepo, type CoefficientTableRepo } from './coefficient-table-repo';
 import { openDatabase } from './database';
+import { createDraftRepo, type DraftRepo } from './draft-repo';
 import { createInventoryRepo, type InventoryRepo } from './inventory-repo';
 import { createPhotoRepo, type PhotoRepo } from './photo-repo';
 import { createSettingsRepo, type SettingsRepo } from './settings-repo';
@@ -12,6 +13,7 @@ export interface Repositories {
   inventoryRepo: InventoryRepo;
   stumpRepo: StumpRepo;
   photoRepo: PhotoRepo;
+  draftRepo: DraftRepo;
   settingsRepo: SettingsRepo;
   coefficientTableRepo: CoefficientTableRepo;
 }
@@ -30,6 +32,7 @@ export async function openRepositories(
     inventoryRepo: createInventoryRepo(database),
     stumpRepo: createStumpRepo(database),
     photoRepo: createPhotoRepo(database),
+    draftRepo: createDraftRepo(database),
     settingsRepo: createSettingsRepo(database),
     coefficientTableRepo,
   };

@@ -17,6 +17,7 @@ import {
   MAX_VOLUME_DECIMAL_PLACES,
 } from '@/constants/limits';
 import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
+import type { StumpFormValues } from '@/lib/forms/stump-form';
 
 import { amount, volume } from './scaled-decimal';
 
@@ -168,3 +169,12 @@ export const photos = sqliteTable(
     defineCheck('photos_caption', `length(caption) <= ${MAX_LABEL_LENGTH}`),
   ],
 );
+
+export const stumpDrafts = sqliteTable('stump_drafts', {
+  inventoryId: text('inventory_id')
+    .primaryKey()
+    .references(() => inventories.id, { onDelete: 'cascade' }),
+  savedStumpId: text('saved_stump_id').references(() => stumps.id, { onDelete: 'cascade' }),
+  // A change to the shape of StumpFormValues needs a migration of this column.
+  values: text('form_values', { mode: 'json' }).$type<StumpFormValues>().notNull(),
+});

@@ -2,12 +2,17 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { MAX_STUMPS_PER_INVENTORY } from '@/constants/limits';
 import { calculateStump } from '@/lib/calculation/calculate-stump';
+import type { PhotoPaths } from '@/lib/model/photo';
+import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/lib/model/photo-changes';
 import type { Stump, StumpFields, StumpSummary } from '@/lib/model/stump';
 
 import { requireRow, type Database, type Orm } from './database';
+import { deleteDraftRow } from './draft-repo';
 import { DuplicateStumpNumberError, StumpLimitError } from './errors';
 import { selectInventory } from './inventory-repo';
-import { photos, stumps } from './schema';
+import { selectReferencedPhotos } from './photo-references';
+import { writePhotoChanges } from './photo-repo';
+import { photos, stumpDrafts, stumps } from './schema';
 import { toFigureColumns, toLocation, toLocationColumns, toStump } from './stump-row';
 
 export interface StumpRepo {
@@ -20,10 +25,16 @@ export interface StumpRepo {
   findLastStump: (inventoryId: string) => Promise<Stump | null>;
   /**
    * Inserts or updates the stump with `fields.id`, calculated with the inventory's parameters.
-   * Rejects with DuplicateStumpNumberError or StumpLimitError.
+   * The same transaction applies `photoChanges` and removes the inventory's draft. Resolves with
+   * the removed photos. Rejects with DuplicateStumpNumberError or StumpLimitError.
    */
-  saveStump: (inventoryId: string, fields: StumpFields) => Promise<void>;
-  deleteStump: (stumpId: string) => Promise<void>;
+  saveStump: (
+    inventoryId: string,
+    fields: StumpFields,
+    photoChanges?: PhotoChanges,
+  ) => Promise<PhotoPaths[]>;
+  /** Resolves with the photos whose files can now be deleted. */
+  deleteStump: (stumpId: string) => Promise<PhotoPaths[]>;
 }
 
 export function createStumpRepo({ runQuery, runTransaction }: Database): StumpRepo {
@@ -50,12 +61,21 @@ export function createStumpRepo({ runQuery, runTransaction }: Database): StumpRe
         return row ? toStump(row) : null;
       }),
 
-    saveStump: (inventoryId, fields) =>
-      runTransaction((orm) => upsertStump(orm, inventoryId, fields)),
+    saveStump: (inventoryId, fields, photoChanges = NO_PHOTO_CHANGES) =>
+      runTransaction(async (orm) => {
+        await upsertStump(orm, inventoryId, fields);
+        await deleteDraftRow(orm, inventoryId);
+        return writePhotoChanges(orm, photoChanges);
+      }),
 
     deleteStump: (stumpId) =>
       runTransaction(async (orm) => {
+        const removedPhotos = await selectReferencedPhotos(orm, {
+          stumpFilter: eq(stumps.id, stumpId),
+          draftFilter: eq(stumpDrafts.savedStumpId, stumpId),
+        });
         await orm.delete(stumps).where(eq(stumps.id, stumpId));
+        return removedPhotos;
       }),
   };
 }

@@ -6,6 +6,7 @@ import { validateDiameters, type DiameterLimits } from '@/lib/calculation/diamet
 import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
 import { getFirstSpeciesCode } from '@/lib/coefficients/table-lookup';
 import type { Localizer } from '@/lib/i18n/localizer';
+import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/lib/model/photo-changes';
 import type { StumpFields, StumpLocation } from '@/lib/model/stump';
 
 import { createOptionalTextSchema } from './field-schemas';
@@ -16,6 +17,19 @@ export interface StumpFormValues extends StumpMeasurement {
   number: string;
   location: StumpLocation | null;
   notes: string;
+  photoChanges: PhotoChanges;
+}
+
+/** The validated form. */
+export interface StumpFormOutput extends StumpFields {
+  photoChanges: PhotoChanges;
+}
+
+/** An unsaved form, stored so that it survives the termination of the app. */
+export interface StumpDraft {
+  /** Null for a new stump. */
+  savedStumpId: string | null;
+  values: StumpFormValues;
 }
 
 export function createStumpSchema(
@@ -40,6 +54,7 @@ export function createStumpSchema(
       qualityClass: z.string().nullable(),
       location: z.custom<StumpLocation | null>(),
       notes: createOptionalTextSchema(localizer, MAX_NOTES_LENGTH),
+      photoChanges: z.custom<PhotoChanges>(),
     })
     .transform((values, context) => {
       const { diameters } = validateDiameters(values, limits, savedDiameters);
@@ -65,6 +80,7 @@ export function createNextStumpValues(
     qualityClass: null,
     location: null,
     notes: '',
+    photoChanges: NO_PHOTO_CHANGES,
   };
 }
 
@@ -82,5 +98,6 @@ export function toStumpValues(
     qualityClass: stump.qualityClass,
     location: stump.location,
     notes: stump.notes ?? '',
+    photoChanges: NO_PHOTO_CHANGES,
   };
 }

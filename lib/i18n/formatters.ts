@@ -1,7 +1,8 @@
 /** Numbers are formatted from their digits. Intl.NumberFormat would round them to doubles. */
 import { AMOUNT_DECIMAL_PLACES } from '@/constants/limits';
-import { toDecimal, type Decimal } from '@/lib/calculation/decimal';
-import type { IsoDate } from '@/lib/model/iso-date';
+import { roundDecimal, toDecimal, type Decimal } from '@/lib/calculation/decimal';
+import { toLocalIsoDate, type IsoDate } from '@/lib/model/iso-date';
+import type { Coordinates } from '@/lib/model/stump';
 
 import type { Language } from './language';
 
@@ -9,6 +10,16 @@ const CONVENTIONS = {
   en: { dateLocale: 'en-GB', decimalSeparator: '.', groupSeparator: ',' },
   ro: { dateLocale: 'ro-RO', decimalSeparator: ',', groupSeparator: '.' },
 };
+
+/** About one metre. */
+const COORDINATE_DECIMAL_PLACES = 5;
+
+/** Uses decimal points in both languages, as receivers and GIS software do. */
+function formatCoordinates({ latitude, longitude }: Coordinates): string {
+  return [latitude, longitude]
+    .map((degrees) => roundDecimal(degrees, COORDINATE_DECIMAL_PLACES))
+    .join(', ');
+}
 
 export function createFormatters(language: Language) {
   const { dateLocale, decimalSeparator, groupSeparator } = CONVENTIONS[language];
@@ -45,13 +56,27 @@ export function createFormatters(language: Language) {
     return dateFormat.format(new Date(date));
   }
 
+  /** Formats milliseconds since the Unix epoch in the device's time zone, on a 24-hour clock. */
+  function formatDateTime(timestamp: number): string {
+    const instant = new Date(timestamp);
+    return `${formatDate(toLocalIsoDate(instant))}, ${instant.toTimeString().slice(0, 5)}`;
+  }
+
   return {
     formatDecimal,
     formatAmount,
     formatDiameterClass,
     formatDate,
+    formatDateTime,
+    formatCoordinates,
+    /** Rounds up, so that the accuracy is never overstated. */
+    formatAccuracy: (accuracyM: number) => `±${formatDecimal(Math.ceil(accuracyM))}\u00a0m`,
+    formatDistance: (distanceM: number) =>
+      distanceM < 1000 ? `${formatDecimal(distanceM)} m` : `${formatDecimal(distanceM / 1000)} km`,
     formatVolume: (volumeM3: Decimal, decimalPlaces: number) =>
       formatDecimal(volumeM3, decimalPlaces),
+    /** Pads a diameter class's volume or damage factor to three decimals, as the law prints it. */
+    formatTableFigure: (value: Decimal | number) => formatDecimal(value, 3),
     formatDiameter: (diameterCm: Decimal) => formatDecimal(diameterCm, 1),
     formatDiameterPair: (d1Cm: Decimal, d2Cm: Decimal) =>
       `${formatDecimal(d1Cm)} / ${formatDecimal(d2Cm)}`,

@@ -1,5 +1,6 @@
 import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
 import { getSpeciesGroup } from '@/lib/coefficients/table-lookup';
+import type { StumpLocation } from '@/lib/model/stump';
 
 import { createFormatters } from './formatters';
 import { i18n } from './i18n';
@@ -7,14 +8,23 @@ import type { Language } from './language';
 
 function createLocalizer(language: Language) {
   const t = i18n.getFixedT(language);
+  const formatters = createFormatters(language);
 
   /** Returns the label of a coefficient table entry. */
   function getLabel({ label, labelRo }: { label: string; labelRo?: string }): string {
     return language === 'ro' && labelRo ? labelRo : label;
   }
 
+  function describeAccuracy({ source, accuracyM }: StumpLocation): string {
+    if (source === 'map') return t('location.sourceMap');
+    return accuracyM === null
+      ? t('location.unknownAccuracy')
+      : formatters.formatAccuracy(accuracyM);
+  }
+
   return {
-    ...createFormatters(language),
+    ...formatters,
+    describeAccuracy,
     language,
     t,
     getLabel,

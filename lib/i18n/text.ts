@@ -1,3 +1,6 @@
+/** Stands in for a figure or a field that has no value. */
+export const NO_VALUE = '–';
+
 /** Joins the non-empty `details` with middle dots. */
 export function joinDetails(details: (string | null | false)[]): string {
   return details.filter(Boolean).join(' · ');

@@ -6,10 +6,13 @@ export interface Coordinates {
   longitude: number;
 }
 
-export interface StumpLocation extends Coordinates {
-  source: 'gps' | 'map';
+export interface LocationFix extends Coordinates {
   /** Null when the position was set on the map or the receiver reported no accuracy. */
   accuracyM: number | null;
+}
+
+export interface StumpLocation extends LocationFix {
+  source: 'gps' | 'map';
 }
 
 /** What the user records. The figures are calculated from it when it is saved. */

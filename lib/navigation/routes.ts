@@ -9,8 +9,9 @@ export type RootStackParams = {
   NewInventory: undefined;
   EditInventory: { inventoryId: string };
   InventoryDetail: { inventoryId: string };
-  /** A null `stumpId` opens a new stump. */
+  /** A null `stumpId` opens a new stump. If the inventory has a draft, that opens instead. */
   StumpEditor: { inventoryId: string; stumpId: string | null };
+  GalleryPhoto: { inventoryId: string; photoId: string };
   Settings: undefined;
   DefaultPrice: undefined;
   DiameterLimits: undefined;
@@ -24,6 +25,9 @@ export type RootStackParams = {
 export type StumpEditorParams = {
   StumpForm: undefined;
   Breakdown: undefined;
+  LocationPicker: undefined;
+  Camera: undefined;
+  FormPhoto: { photoId: string };
 };
 
 export type InventoryTabParams = {

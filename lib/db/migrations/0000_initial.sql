@@ -58,6 +58,14 @@ CREATE TABLE `settings` (
 	CONSTRAINT "settings_rounding" CHECK(rounding between 0 and 4)
 );
 --> statement-breakpoint
+CREATE TABLE `stump_drafts` (
+	`inventory_id` text PRIMARY KEY NOT NULL,
+	`saved_stump_id` text,
+	`form_values` text NOT NULL,
+	FOREIGN KEY (`inventory_id`) REFERENCES `inventories`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`saved_stump_id`) REFERENCES `stumps`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `stumps` (
 	`id` text PRIMARY KEY NOT NULL,
 	`inventory_id` text NOT NULL,

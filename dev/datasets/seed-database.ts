@@ -1,0 +1,84 @@
+import { bundledTable } from '@/lib/coefficients/bundled-table';
+import { openRepositories } from '@/lib/db/repositories';
+import type { SqlConnection } from '@/lib/db/sql-connection';
+import { createPhotoPaths, type Photo } from '@/lib/model/photo';
+import { NO_PHOTO_CHANGES } from '@/lib/model/photo-changes';
+import type { PhotoStorage } from '@/lib/services/photo-services';
+import { randomUUID } from 'expo-crypto';
+
+import { createRandomGenerator } from '@/dev/random';
+import type { Scenario } from '@/dev/scenario';
+import { standInTable } from '@/dev/stand-ins/coefficient-source';
+import { drawStumpImage } from '@/dev/stand-ins/stump-image';
+
+import { createBenchmarkDataset, createLimitsDataset, createSampleDataset } from './datasets';
+import type { DatasetStump } from './random-stumps';
+
+const DATASET_FACTORIES = {
+  sample: createSampleDataset,
+  limits: createLimitsDataset,
+  benchmark: createBenchmarkDataset,
+};
+const DEFAULT_INVENTORY_FIELDS = {
+  locationLabel: null,
+  parcelCode: null,
+  date: '2026-12-21',
+  notes: null,
+  pricePerM3: '164',
+  currency: 'RON',
+  functionalType: 'T6',
+  volumeDecimalPlaces: 3,
+  coefficientTableVersion: bundledTable.version,
+};
+const FIRST_PHOTO_TIME = new Date(`${DEFAULT_INVENTORY_FIELDS.date}T09:30`).getTime();
+
+/** Writes the scenario's dataset through the app's repositories, unless there are inventories. */
+export async function seedDatabase(
+  connection: SqlConnection,
+  photoStorage: PhotoStorage,
+  { data, seed }: Scenario,
+): Promise<void> {
+  if (data === 'empty') return;
+  const { inventoryRepo, stumpRepo } = await openRepositories(connection, [
+    standInTable,
+    bundledTable,
+  ]);
+  if ((await inventoryRepo.listInventories()).length > 0) return;
+
+  for (const { stumps, ...fields } of DATASET_FACTORIES[data](createRandomGenerator(seed))) {
+    const inventoryId = randomUUID();
+    await inventoryRepo.createInventory({
+      ...DEFAULT_INVENTORY_FIELDS,
+      ...fields,
+      id: inventoryId,
+    });
+    for (const { photoCaptions, ...stumpFields } of stumps) {
+      const stump = { ...stumpFields, id: randomUUID() };
+      const addedPhotos = await createPhotos(photoStorage, { ...stump, photoCaptions });
+      await stumpRepo.saveStump(inventoryId, stump, { ...NO_PHOTO_CHANGES, addedPhotos });
+    }
+  }
+}
+
+function createPhotos(
+  photoStorage: PhotoStorage,
+  stump: DatasetStump & { id: string },
+): Promise<Photo[]> {
+  return Promise.all(
+    stump.photoCaptions.map(async (caption, index) => {
+      const id = randomUUID();
+      const paths = createPhotoPaths(id);
+      const minute = 11 * (stump.number % 100) + index;
+      return {
+        id,
+        stumpId: stump.id,
+        ...paths,
+        ...(await photoStorage.savePhoto(drawStumpImage(minute), paths)),
+        caption,
+        takenAt: FIRST_PHOTO_TIME + minute * 60_000,
+        latitude: stump.location?.latitude ?? null,
+        longitude: stump.location?.longitude ?? null,
+      };
+    }),
+  );
+}

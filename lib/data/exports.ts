@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+
+import { useLocalizer } from '@/lib/i18n/use-localizer';
+import { buildCsv } from '@/lib/report/csv';
+import { buildExportFileName } from '@/lib/report/file-name';
+import { buildHtmlBatches, type HtmlBatch } from '@/lib/report/html/batches';
+import { applyExportOptions, type ExportOptions, type Report } from '@/lib/report/report';
+import { useServices } from '@/lib/services/services-context';
+
+import { loadExportOptions } from './export-options';
+import { useSnapshotQuery } from './queries';
+import { useRepositories } from './repositories-context';
+
+export interface ExportFormData {
+  initialOptions: ExportOptions;
+  photoCount: number;
+  hasInspectorName: boolean;
+}
+
+export function useExportFormData(inventoryId: string) {
+  const { photoRepo, settingsRepo } = useRepositories();
+  return useSnapshotQuery(async (): Promise<ExportFormData> => ({
+    initialOptions: await loadExportOptions(),
+    photoCount: await photoRepo.countInventoryPhotos(inventoryId),
+    hasInspectorName: (await settingsRepo.getSettings()).inspectorName !== null,
+  }));
+}
+
+export interface ExportProgress {
+  /** From 0 to 1. */
+  completedFraction: number;
+  isCancelling: boolean;
+}
+
+export interface InventoryExport {
+  /** Null while no export is running. */
+  progress: ExportProgress | null;
+  /** Resolves when the share sheet has closed, or when a cancelled export has stopped. */
+  start: (options: ExportOptions) => Promise<void>;
+  /** Stops the running export before its next batch. */
+  cancel: () => void;
+}
+
+export function useInventoryExport(inventoryId: string): InventoryExport {
+  const localizer = useLocalizer();
+  const { exporter, photoStorage } = useServices();
+  const { inventoryRepo, photoRepo, settingsRepo, stumpRepo } = useRepositories();
+  const [progress, setProgress] = useState<ExportProgress | null>(null);
+  const isCancelledRef = useRef(false);
+
+  async function loadReport(): Promise<Report> {
+    return {
+      ...(await inventoryRepo.getInventoryDetail(inventoryId)),
+      stumps: await stumpRepo.listStumps(inventoryId),
+      photos: await photoRepo.listInventoryPhotos(inventoryId),
+      inspectorName: (await settingsRepo.getSettings()).inspectorName,
+      generatedAt: Date.now(),
+    };
+  }
+
+  function trackProgress(batches: HtmlBatch[]): HtmlBatch[] {
+    return batches.map((buildHtml, index) => () => {
+      if (isCancelledRef.current) throw new Error(`Export cancelled before batch ${index}`);
+      setProgress({ completedFraction: (index + 1) / (batches.length + 1), isCancelling: false });
+      return buildHtml();
+    });
+  }
+
+  async function shareReport(options: ExportOptions): Promise<void> {
+    const report = applyExportOptions(await loadReport(), options);
+    const fileName = buildExportFileName(report.inventory, options.format);
+    if (options.format === 'csv') return exporter.shareCsv(fileName, buildCsv(report, localizer));
+    const batches = buildHtmlBatches(report, localizer, photoStorage.readPrintCopy);
+    return exporter.sharePdf(fileName, trackProgress(batches));
+  }
+
+  function start(options: ExportOptions): Promise<void> {
+    isCancelledRef.current = false;
+    setProgress({ completedFraction: 0, isCancelling: false });
+    return shareReport(options)
+      .catch((error: unknown) => {
+        if (!isCancelledRef.current) throw error;
+      })
+      .finally(() => setProgress(null));
+  }
+
+  function cancel() {
+    isCancelledRef.current = true;
+    setProgress((current) => current && { ...current, isCancelling: true });
+  }
+
+  return { progress, start, cancel };
+}

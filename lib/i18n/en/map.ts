@@ -1,0 +1,52 @@
+export const location = {
+  title: 'Location',
+  notCaptured: 'Not captured',
+  capture: 'Capture',
+  capturing: 'Locating…',
+  setOnMap: 'Set on map',
+  sourceMap: 'set on map',
+  unknownAccuracy: 'accuracy unknown',
+  remove: 'Remove location',
+  liveFix: 'GPS now: {{fix}}',
+  poorAccuracy: 'Accuracy is worse than {{limit}} m. Capture again, or keep this position.',
+  failures: {
+    denied: 'Location access off. Open settings or place on map.',
+    servicesOff: 'Location is turned off on this phone. Turn it on or place on map.',
+    noFix: 'No fix, try again or set on map',
+  },
+  pending: {
+    title: 'Still finding the position',
+    message: 'Stay by the stump. If you wait, it is saved as soon as the position arrives.',
+    wait: 'Wait for position',
+    saveWithout: 'Save without location',
+    saveWithPrevious: 'Save with previous location',
+  },
+} as const;
+
+export const map = {
+  label: 'Stump map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fitAll: 'Show all stumps',
+  goToPosition: 'Go to my position',
+  cluster: 'Group of {{stumps}}',
+  coincidentTitle: '{{stumps}} at this spot',
+  notLocated: 'Not located ({{total, number}})',
+  emptyTitle: 'Nothing on the map yet',
+  emptyMessage: 'Use Capture or Set on map in a stump’s form, and its pin appears here.',
+  unavailable: 'Map unavailable offline',
+  builtInOutline: 'Showing your stumps on the built-in outline',
+  localityDistance: 'about {{distance}} km {{direction}} of {{name}}',
+  localityNearby: 'near {{name}}',
+  directions: { N: 'N', NE: 'NE', E: 'E', SE: 'SE', S: 'S', SW: 'SW', W: 'W', NW: 'NW' },
+  failures: {
+    denied: 'Location access is off.',
+    servicesOff: 'Location is turned off on this phone.',
+    noFix: 'No fix. Try again under open sky.',
+  },
+  picker: {
+    zoomHint: 'Tap the map to zoom in on the stump',
+    tapHint: 'Tap the map where the stump is',
+    confirm: 'Use this position',
+  },
+} as const;

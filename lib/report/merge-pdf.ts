@@ -1,0 +1,18 @@
+import { PDFDocument } from 'pdf-lib';
+
+/** Calls `printers` one at a time and appends the pages of each document to the first. */
+export async function mergePdfDocuments(
+  printers: (() => Promise<Uint8Array>)[],
+): Promise<Uint8Array> {
+  const [printFirst, ...otherPrinters] = printers;
+  if (!printFirst) throw new Error('Expected at least one entry in printers');
+  if (otherPrinters.length === 0) return printFirst();
+
+  const merged = await PDFDocument.load(await printFirst());
+  for (const print of otherPrinters) {
+    const source = await PDFDocument.load(await print());
+    for (const page of await merged.copyPages(source, source.getPageIndices()))
+      merged.addPage(page);
+  }
+  return merged.save({ useObjectStreams: false });
+}
