@@ -74,7 +74,7 @@ export function DiameterAxes({ aspectRatio, focusedName }: DiameterAxesProps) {
         label="D2"
         path={`M0,${-radiusY}V${radiusY}`}
         labelX={3.5}
-        labelY={radiusY * 0.8}
+        labelY={radiusY * 0.6}
         isFocused={focusedName === 'd2Cm'}
       />
     </>

@@ -1,6 +1,11 @@
-import { Message } from '@/components/ui/message';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconIllustration } from '@/components/ui/empty-state';
+import { Column, layout } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { Sheet } from '@/components/ui/sheet';
+import { spacing } from '@/constants/theme';
 import { useExportFormData, useInventoryExport } from '@/lib/data/exports';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import type { InventorySummary } from '@/lib/model/inventory';
@@ -20,7 +25,12 @@ export function ExportSheet({ summary: { inventory, totals }, onClose }: ExportS
     // It stays open until the export settles, because Android rejects a second pending share.
     <Sheet title={t('exporting.title')} onClose={progress ? cancel : onClose}>
       {totals.stumpCount === 0 ? (
-        <Message severity="warning" text={t('exporting.noStumps')} />
+        <Column gap="md" style={[layout.centered, styles.emptyState]}>
+          <IconIllustration icon="file-text" />
+          <AppText variant="heading" style={layout.centeredText}>
+            {t('exporting.noStumps')}
+          </AppText>
+        </Column>
       ) : (
         <QueryContent query={query}>
           {(data) => (
@@ -35,3 +45,5 @@ export function ExportSheet({ summary: { inventory, totals }, onClose }: ExportS
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { paddingVertical: spacing.xl } });

@@ -14,6 +14,7 @@ import {
   type PinIndex,
 } from '@/lib/geo/clustering';
 import {
+  CARD_CLEARANCE,
   createProjection,
   createViewport,
   fitViewport,
@@ -96,6 +97,12 @@ function MapContent({
     else setViewport(createViewport(position, viewport.zoom + TAP_ZOOM_STEP));
   }
 
+  function handlePinPress(pin: MapPin) {
+    const overlap = projection.toPoint(pin.location).y - (size.height - CARD_CLEARANCE);
+    if (overlap > 0) setViewport(transformViewport(projection, { x: 0, y: -overlap, scale: 1 }));
+    onPressPins?.([pin]);
+  }
+
   function handleClusterPress(cluster: ClusterMarker) {
     const expansion = expandCluster(pinIndex, cluster, size);
     if (expansion.viewport) setViewport(expansion.viewport);
@@ -119,7 +126,7 @@ function MapContent({
           projection={projection}
           selectedPin={selectedPin}
           userFix={userFix}
-          onPressPin={onPressPins && ((pin) => onPressPins([pin]))}
+          onPressPin={onPressPins && handlePinPress}
           onPressCluster={handleClusterPress}
         />
       </GestureLayer>

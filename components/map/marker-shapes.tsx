@@ -39,9 +39,6 @@ export function MarkerShapes({
             strokeOpacity={0.35}
           />
         )}
-        <Path d={clusterMarkers.map(buildClusterPath).join('')} fill={colors.wood} />
-        <Path d={pinMarkers.map(buildMarkerPath).join('')} fill={colors.surface} />
-        {selectedMarker && <Path d={buildMarkerPath(selectedMarker)} fill={colors.primary} />}
         {userFix && (
           <Path
             d={toCirclePath(projection.toPoint(userFix), USER_POSITION_RADIUS)}
@@ -50,6 +47,9 @@ export function MarkerShapes({
             strokeWidth={2}
           />
         )}
+        <Path d={clusterMarkers.map(buildClusterPath).join('')} fill={colors.wood} />
+        <Path d={pinMarkers.map(buildMarkerPath).join('')} fill={colors.surface} />
+        {selectedMarker && <Path d={buildMarkerPath(selectedMarker)} fill={colors.primary} />}
       </Svg>
     </View>
   );

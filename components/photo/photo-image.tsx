@@ -35,7 +35,7 @@ export function PhotoImage({ path, style, isLarge = false }: PhotoImageProps) {
       ) : (
         <Image
           source={{ uri: photoStorage.getUri(path) }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={path}
           // A disk cache would keep copies of deleted photos.
           cachePolicy="memory"

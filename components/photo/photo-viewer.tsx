@@ -125,7 +125,7 @@ export function PhotoViewer({
                 variant="outlined"
                 icon="edit-3"
                 label={t('photo.caption')}
-                aria-label={t('photo.editCaption')}
+
                 style={layout.grow}
                 onPress={() => setIsEditing(true)}
               />

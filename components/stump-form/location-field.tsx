@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CaptureFailureMessage } from '@/components/map/capture-failure-message';
 import { AppText } from '@/components/ui/app-text';
 import { Button, IconButton } from '@/components/ui/button';
-import { Column, layout, Row } from '@/components/ui/layout';
+import { ButtonRow, Column, Row } from '@/components/ui/layout';
 import { Message } from '@/components/ui/message';
 import { MAX_GOOD_ACCURACY_M } from '@/constants/limits';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
@@ -15,11 +15,17 @@ import { useAppNavigation } from '@/lib/navigation/routes';
 
 import { useStumpForm } from './stump-form-context';
 
+const MIN_BUTTON_WIDTH = 130;
+
 export function LocationField({ capture }: { capture: LocationCapture }) {
   const { t, describeAccuracy, formatCoordinates } = useLocalizer();
   const navigation = useAppNavigation();
   const { form } = useStumpForm();
   const location = useWatch({ control: form.control, name: 'location' });
+  const buttonStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
+  };
   const isInaccurate = (location?.accuracyM ?? 0) > MAX_GOOD_ACCURACY_M;
 
   function removeLocation() {
@@ -63,23 +69,23 @@ export function LocationField({ capture }: { capture: LocationCapture }) {
           </AppText>
         )}
       </Row>
-      <Row style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="outlined"
           icon="crosshair"
           label={t(capture.isCapturing ? 'location.capturing' : 'location.capture')}
           isBusy={capture.isCapturing}
-          style={layout.fill}
+          style={buttonStyle}
           onPress={capture.start}
         />
         <Button
           variant="outlined"
           icon="map-pin"
           label={t('location.setOnMap')}
-          style={layout.fill}
+          style={buttonStyle}
           onPress={openPicker}
         />
-      </Row>
+      </ButtonRow>
       {capture.failure && (
         <CaptureFailureMessage failure={capture.failure} messageGroup="location" />
       )}
@@ -114,5 +120,4 @@ const styles = StyleSheet.create({
   value: { flex: 1, textAlign: 'right' },
   accuracy: { fontWeight: '600' },
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-  buttons: { alignItems: 'stretch' },
 });

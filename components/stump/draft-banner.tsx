@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -35,7 +35,9 @@ export function DraftBanner({ inventoryId }: { inventoryId: string }) {
   if (!draft) return null;
   return (
     <Row style={[layout.spaceBetween, styles.banner, { backgroundColor: colors.surfaceVariant }]}>
-      <DraftLabel draft={draft} />
+      <View style={styles.title}>
+        <DraftLabel draft={draft} />
+      </View>{' '}
       <Row gap="xs" style={styles.actions}>
         <Button
           variant="text"
@@ -71,6 +73,7 @@ export function DraftLabel({ draft }: { draft: StumpDraft }) {
 
 const styles = StyleSheet.create({
   banner: { paddingLeft: spacing.page, paddingRight: spacing.md, paddingVertical: spacing.xs },
+  title: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.xs },
   actions: { marginLeft: 'auto' },
   action: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, fontWeight: '600' },

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CORNER_RADIUS, spacing, type ColorToken } from '@/constants/theme';
 
@@ -31,6 +31,8 @@ export function Button({
   const styles = useStyles();
   const colors = useThemeColors();
   const isFilled = variant === 'filled';
+  // Without an icon to replace, the spinner covers the label, so the button keeps its width.
+  const isLabelCovered = isBusy && !icon;
   const accentColor = isDestructive ? 'error' : 'primary';
   const enabledColor = isFilled ? 'onPrimary' : accentColor;
   const contentColor = disabled ? 'onSurfaceVariant' : enabledColor;
@@ -49,9 +51,19 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={colors[contentColor]} aria-hidden />}
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[contentColor]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+          aria-hidden
+        />
+      )}
       {icon && !isBusy && <Icon name={icon} size={isFilled ? 22 : 18} color={contentColor} />}
-      <AppText variant="row" color={contentColor} style={[layout.shrink, layout.centeredText]}>
+      <AppText
+        variant="row"
+        color={contentColor}
+        style={[layout.shrink, layout.centeredText, isLabelCovered && styles.transparent]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -85,5 +97,6 @@ const useStyles = createStyleHook((colors) => ({
   filled: { minHeight: 54 },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   text: {},
+  transparent: { opacity: 0 },
   disabled: { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },
 }));

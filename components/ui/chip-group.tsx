@@ -8,8 +8,9 @@ import type { OptionPickerProps } from './option';
 import { Touchable } from './touchable';
 import { createStyleHook } from './use-theme';
 
-/** Approximate width of one character of a chip label, in points. */
-const CHARACTER_WIDTH = 7.4;
+// An upper estimate of a word's width in points: a width per character, plus a constant.
+const CHARACTER_WIDTH = 6.8;
+const WORD_ALLOWANCE = 12;
 const CHIP_PADDING = 5;
 
 /** A single choice from a short set. Labels wrap first; chips wrap only if a word would break. */
@@ -22,8 +23,9 @@ export function ChipGroup<Value>({ label, options, value, onChange }: OptionPick
       {options.map((option) => {
         const isSelected = option.value === value;
         const longestWordLength = Math.max(...option.label.split(' ').map((word) => word.length));
+        const wordWidth = longestWordLength * CHARACTER_WIDTH + WORD_ALLOWANCE;
         const width = {
-          flexBasis: longestWordLength * CHARACTER_WIDTH * fontScale + 2 * (CHIP_PADDING + 1),
+          flexBasis: wordWidth * fontScale + 2 * (CHIP_PADDING + 1),
           flexGrow: option.label.length - longestWordLength + 1,
         };
         return (

@@ -41,6 +41,12 @@ export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderPro
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  header: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   leadingTitle: { paddingLeft: spacing.md },
 });

@@ -16,6 +16,10 @@ export const EQUATOR_LENGTH_M = 40_075_017;
 const SINGLE_POSITION_ZOOM = 18.5;
 const MAX_FIT_ZOOM = 21;
 const MAX_LATITUDE = 85;
+/** The height of the bottom edge that a card can cover, in points. */
+export const CARD_CLEARANCE = 104;
+/** On a lower map, fitted pins also use the area of the card. */
+const MIN_HEIGHT_FOR_CARD_CLEARANCE = 420;
 /** Keeps fitted pins clear of the scale bar and the controls, in points. */
 const FIT_INSETS = { top: 96, right: 84, bottom: 28, left: 36 };
 const MIN_FIT_EXTENT = 48;
@@ -115,17 +119,19 @@ export function fitViewport(positions: Coordinates[], size: Size): Viewport {
   const unzoomed = createProjection({ center: { latitude: 0, longitude }, zoom: 0 }, size);
   const top = unzoomed.toPoint({ latitude: north, longitude }).y;
   const bottom = unzoomed.toPoint({ latitude: south, longitude }).y;
+  const bottomInset =
+    size.height < MIN_HEIGHT_FOR_CARD_CLEARANCE ? FIT_INSETS.bottom : CARD_CLEARANCE;
   const scale = Math.min(
     Math.max(size.width - FIT_INSETS.left - FIT_INSETS.right, MIN_FIT_EXTENT) /
       ((widthDegrees / 360) * WORLD_SIZE_AT_ZOOM_0),
-    Math.max(size.height - FIT_INSETS.top - FIT_INSETS.bottom, MIN_FIT_EXTENT) / (bottom - top),
+    Math.max(size.height - FIT_INSETS.top - bottomInset, MIN_FIT_EXTENT) / (bottom - top),
   );
 
   const center = unzoomed.toCoordinates({ x: size.width / 2, y: (top + bottom) / 2 });
   const centered = createViewport(center, Math.min(Math.log2(scale), MAX_FIT_ZOOM));
   return transformViewport(createProjection(centered, size), {
     x: (FIT_INSETS.left - FIT_INSETS.right) / 2,
-    y: (FIT_INSETS.top - FIT_INSETS.bottom) / 2,
+    y: (FIT_INSETS.top - bottomInset) / 2,
     scale: 1,
   });
 }

@@ -11,7 +11,6 @@ export const photo = {
   emptyTitle: 'No photos yet',
   emptyMessage: 'Use Take photo in a stump’s form. Photos appear here, grouped by stump.',
   caption: 'Caption',
-  editCaption: 'Edit caption',
   goToStump: 'Go to stump',
   previous: 'Previous photo',
   next: 'Next photo',

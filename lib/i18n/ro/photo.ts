@@ -13,7 +13,6 @@ export const photo: RomanianMessages['photo'] = {
   emptyTitle: 'Nicio fotografie încă',
   emptyMessage: 'Apasă Fotografiază în formularul unei cioate. Fotografiile apar aici, pe cioate.',
   caption: 'Descriere',
-  editCaption: 'Editează descrierea',
   goToStump: 'Mergi la cioată',
   previous: 'Fotografia anterioară',
   next: 'Fotografia următoare',

@@ -16,6 +16,8 @@ export interface TextStyle {
 }
 
 export const BODY_TEXT: TextStyle = { fontSize: 11, lineHeight: 15 };
+export const CELL_TEXT: TextStyle = { fontSize: 10.5, lineHeight: 14 };
+export const COLUMN_HEADER_TEXT: TextStyle = { fontSize: 9.5, lineHeight: 13 };
 export const TITLE_TEXT: TextStyle = { fontSize: 28, lineHeight: 36 };
 
 /** One line, with the space above and below it. */

@@ -43,9 +43,11 @@ function renderFigure(
   );
   const imageHeight =
     FIGURE_HEIGHT - FIGURE_SPACING - Math.max(captionHeight, RESERVED_CAPTION_HEIGHT);
-  const image = dataUri ? markup`<img src="${dataUri}" alt="">` : t('photo.missing');
+  const image = dataUri
+    ? markup`<img src="${dataUri}" alt="">`
+    : markup`<p class="missing">${t('photo.missing')}</p>`;
   return markup`<figure>
-    <div class="frame" style="height:${imageHeight}px">${image}</div>
+    <div style="height:${imageHeight}px">${image}</div>
     <figcaption>
       <p><b>${t('common.stumpTitle', { number: stumpNumber })}</b> · ${formatDateTime(takenAt)}</p>
       <p>${caption}</p>

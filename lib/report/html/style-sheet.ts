@@ -5,12 +5,15 @@ import {
   BLOCK_GAP,
   BODY_TEXT,
   CELL_PADDING_X,
+  CELL_TEXT,
+  COLUMN_HEADER_TEXT,
   FOOTER_HEIGHT,
   HEADING_HEIGHT,
   PAGE_HEIGHT,
   PAGE_MARGIN_PERCENT,
   PAGE_PADDING_TOP,
   TITLE_TEXT,
+  type TextStyle,
 } from './metrics';
 import { LABEL_WIDTH_PERCENT } from './paragraphs';
 import { FIGURE_HEIGHT, FIGURE_WIDTH_PERCENT } from './photo-page';
@@ -23,13 +26,17 @@ const SANS = 'Roboto, -apple-system, Helvetica, Arial, sans-serif';
 /** Darker than the app's divider, so that it survives a photocopier. */
 const HAIRLINE = '1px solid #C4C0B2';
 
+function formatFontSize({ fontSize, lineHeight }: TextStyle): string {
+  return `${fontSize}px/${lineHeight}px`;
+}
+
 export const STYLE_SHEET: Markup = {
   html: `
 @page { size: A4; margin: 0; }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
-body { font: ${BODY_TEXT.fontSize}px/${BODY_TEXT.lineHeight}px ${SANS}; color: ${onSurface};
+body { font: ${formatFontSize(BODY_TEXT)} ${SANS}; color: ${onSurface};
   overflow-wrap: break-word; -webkit-text-size-adjust: none; }
-b, th { font-weight: 600; }
+b { font-weight: 600; }
 
 .page { display: flex; flex-direction: column; min-height: ${PAGE_HEIGHT}px;
   padding: ${PAGE_PADDING_TOP}px ${PAGE_MARGIN_PERCENT}% 0; }
@@ -46,7 +53,7 @@ header { display: flex; justify-content: space-between; align-items: center; mar
 header svg { flex: none; width: 56px; height: 56px; margin-left: 24px; }
 .bark { fill: ${wood}; stroke: ${primary}; stroke-width: 4; }
 .rings { fill: none; stroke: ${growthRing}; stroke-width: 1.6; }
-h1 { font: 700 ${TITLE_TEXT.fontSize}px/${TITLE_TEXT.lineHeight}px ${SERIF}; }
+h1 { font: 700 ${formatFontSize(TITLE_TEXT)} ${SERIF}; }
 h2 { height: ${HEADING_HEIGHT}px; padding-top: 26px; font: 700 15px/22px ${SERIF}; color: ${primary}; }
 h2:first-child { height: ${HEADING_HEIGHT - 26}px; padding-top: 0; }
 .caption { font-size: 9px; font-weight: 600; letter-spacing: 0.9px; text-transform: uppercase;
@@ -57,10 +64,12 @@ h2:first-child { height: ${HEADING_HEIGHT - 26}px; padding-top: 0; }
 .paragraph { display: flex; padding-bottom: ${BLOCK_GAP}px; }
 .paragraph > b { flex: none; width: ${LABEL_WIDTH_PERCENT}%; padding-right: ${BLOCK_GAP}px; }
 
-table { width: 100%; table-layout: fixed; border-spacing: 0; font-variant-numeric: tabular-nums; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; font: ${formatFontSize(CELL_TEXT)} ${SANS};
+  font-variant-numeric: tabular-nums; }
 th, td { padding: 0 ${CELL_PADDING_X}px; text-align: right; }
-th { padding-bottom: 4px; font-size: 10px; vertical-align: top; border-bottom: 1px solid ${onSurface}; }
-th small { display: block; font-size: 10px; font-weight: 400; color: ${onSurfaceVariant}; }
+th { padding-bottom: 4px; font: 600 ${formatFontSize(COLUMN_HEADER_TEXT)} ${SANS};
+  vertical-align: top; border-bottom: 1px solid ${onSurface}; }
+th small { display: block; font-weight: 400; color: ${onSurfaceVariant}; }
 td { border-bottom: ${HAIRLINE}; }
 .text { text-align: left; }
 .text:first-child { padding-left: 0; }
@@ -73,8 +82,9 @@ td { border-bottom: ${HAIRLINE}; }
 
 .photos { display: flex; flex-wrap: wrap; justify-content: space-between; }
 figure { width: ${FIGURE_WIDTH_PERCENT}%; height: ${FIGURE_HEIGHT}px; }
-.frame { display: flex; align-items: center; justify-content: center; margin-bottom: 6px;
-  border: 1px solid ${outline}; }
-img { width: 100%; height: 100%; object-fit: contain; }
+figcaption { padding-top: 6px; }
+img { display: block; width: 100%; height: 100%; object-fit: contain; object-position: left bottom; }
+.missing { display: flex; align-items: center; justify-content: center; height: 100%;
+  border: 1px dashed ${outline}; }
 `,
 };

@@ -2,7 +2,13 @@ import { uniq } from 'es-toolkit/array';
 import { sum, sumBy } from 'es-toolkit/math';
 
 import { markup } from './markup';
-import { CELL_PADDING_X, CONTENT_WIDTH, BODY_TEXT, ROW_SPACING } from './metrics';
+import {
+  CELL_PADDING_X,
+  CELL_TEXT,
+  COLUMN_HEADER_TEXT,
+  CONTENT_WIDTH,
+  ROW_SPACING,
+} from './metrics';
 import type { Section } from './pagination';
 import { estimateTextHeight, estimateTextWidth } from './text-measurement';
 
@@ -60,8 +66,11 @@ export function buildTableSection<Row>(options: TableOptions<Row>): Section {
 function measureColumns<Row>(columns: Column<Row>[], rows: Row[]) {
   const contents = columns.map((column) => {
     const cells = uniq(rows.map(column.getCell));
-    const unbrokenTexts = [...cells, ...column.label.split(' '), column.unit ?? ''];
-    const textWidth = Math.max(...unbrokenTexts.map((text) => estimateTextWidth(text)));
+    const headerWords = [...column.label.split(' '), column.unit ?? ''];
+    const textWidth = Math.max(
+      ...cells.map((cell) => estimateTextWidth(cell, CELL_TEXT)),
+      ...headerWords.map((word) => estimateTextWidth(word, COLUMN_HEADER_TEXT)),
+    );
     return { ...column, cells, naturalWidth: textWidth + CELL_SPACING };
   });
   const shares = getWidthShares(contents);
@@ -70,13 +79,13 @@ function measureColumns<Row>(columns: Column<Row>[], rows: Row[]) {
     const share = shares[index] ?? 0;
     const innerWidth = share * CONTENT_WIDTH - 2 * CELL_PADDING_X;
     const wrappedCells = naturalWidth > share * CONTENT_WIDTH ? cells : [];
-    const cellHeights = wrappedCells.map((cell) => estimateTextHeight(cell, innerWidth));
-    const unitHeight = column.unit ? BODY_TEXT.lineHeight : 0;
+    const cellHeights = wrappedCells.map((cell) => estimateTextHeight(cell, innerWidth, CELL_TEXT));
+    const unitHeight = column.unit ? COLUMN_HEADER_TEXT.lineHeight : 0;
     return {
       ...column,
       widthPercent: 100 * share,
-      cellHeight: Math.max(BODY_TEXT.lineHeight, ...cellHeights),
-      headerHeight: estimateTextHeight(column.label, innerWidth) + unitHeight,
+      cellHeight: Math.max(CELL_TEXT.lineHeight, ...cellHeights),
+      headerHeight: estimateTextHeight(column.label, innerWidth, COLUMN_HEADER_TEXT) + unitHeight,
     };
   });
 }

@@ -15,7 +15,7 @@ const GLYPH_WIDTHS_EM = new Map(
   }).flatMap(([glyphs, widthEm]) => [...glyphs].map((glyph) => [glyph, widthEm] as const)),
 );
 
-export function estimateTextWidth(text: string, { fontSize }: TextStyle = BODY_TEXT): number {
+export function estimateTextWidth(text: string, { fontSize }: TextStyle): number {
   let widthEm = 0;
   for (const glyph of text) widthEm += GLYPH_WIDTHS_EM.get(glyph) ?? DEFAULT_WIDTH_EM;
   return widthEm * fontSize;
