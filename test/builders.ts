@@ -2,50 +2,44 @@ import { randomUUID } from 'node:crypto';
 
 import { standInTable } from '@/dev/stand-ins/coefficient-source';
 import { calculateStump } from '@/lib/calculation/calculate-stump';
-import { resolveFunctionalType } from '@/lib/coefficients/table-lookup';
+import { createPhotoPaths } from '@/lib/model/photo';
+import { NO_PHOTO_CHANGES } from '@/lib/model/photo-changes';
 
 import { createFakeDevice } from './fakes/device';
-
-export function buildStump(overrides = {}) {
-  return {
-    id: randomUUID(),
-    number: 1,
-    speciesGroup: 'RA',
-    d1Cm: '40',
-    d2Cm: '44',
-    overBark: true,
-    qualityClass: null,
-    location: null,
-    notes: null,
-    ...overrides,
-  };
-}
+import { buildInventory, buildStump } from './records';
 
 /** Stores "Parcel 12A" at 300 RON. Each entry of `stumps` overrides a 40 by 44 conifer. */
 export async function seedInventory(device, { stumps = [], ...overrides } = {}) {
-  const inventory = {
-    id: randomUUID(),
-    name: 'Parcel 12A',
-    locationLabel: null,
-    parcelCode: null,
-    date: '2027-01-07',
-    notes: null,
-    pricePerM3: '300.00',
-    currency: 'RON',
-    functionalType: resolveFunctionalType(device.table, null),
-    volumeDecimalPlaces: 3,
-    coefficientTableVersion: device.table.version,
-    ...overrides,
-  };
+  const inventory = buildInventory(device.table, overrides);
   await device.inventoryRepo.createInventory(inventory);
   const savedStumps = stumps.map((stump, index) => buildStump({ number: index + 1, ...stump }));
   for (const stump of savedStumps) await device.stumpRepo.saveStump(inventory.id, stump);
   return { inventory, stumps: savedStumps };
 }
 
-export async function createDeviceWithInventory({ table = undefined, ...inventoryOptions } = {}) {
+/** Stores `photoCount` photos of `stump`, with their files. */
+async function seedPhotos({ device, inventory }, stump, photoCount) {
+  const addedPhotos = [];
+  for (let takenAt = 0; takenAt < photoCount; takenAt += 1) {
+    const id = randomUUID();
+    const paths = createPhotoPaths(id);
+    const size = await device.photoStorage.savePhoto('file:///cache/picture.jpg', paths);
+    addedPhotos.push({ id, stumpId: stump.id, takenAt, ...paths, ...size });
+  }
+  await device.stumpRepo.saveStump(inventory.id, stump, { ...NO_PHOTO_CHANGES, addedPhotos });
+}
+
+export async function createDeviceWithInventory({
+  table = undefined,
+  photosPerStump = 0,
+  ...inventoryOptions
+} = {}) {
   const device = await createFakeDevice(table);
-  return { device, ...(await seedInventory(device, inventoryOptions)) };
+  const seeded = { device, ...(await seedInventory(device, inventoryOptions)) };
+  if (photosPerStump > 0) {
+    for (const stump of seeded.stumps) await seedPhotos(seeded, stump, photosPerStump);
+  }
+  return seeded;
 }
 
 /** Copies stump 1 under the numbers 2 to `stumpCount`, faster than saving each. */

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import * as fastCheck from 'fast-check';
+import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -29,5 +30,8 @@ configure({ asyncUtilTimeout: 10_000 });
 fastCheck.configureGlobal({ seed: 331, numRuns: 200 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  AppState.currentState = 'active';
+  await AsyncStorage.clear();
+});
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 /** A navigation, a query and its notification each take one timer tick. */
 const FLUSH_TICK_COUNT = 6;
@@ -37,6 +38,22 @@ export async function enterText(label, text) {
   const input = await screen.findByLabelText(label);
   fireEvent(input, 'focus');
   fireEvent.changeText(input, text);
+  await flushUpdates();
+}
+
+export function pressTab(name) {
+  return pressControl('tab', name);
+}
+
+export async function takePhotos(photoCount) {
+  await pressButton('Take photo');
+  for (let index = 0; index < photoCount; index += 1) await pressButton('Shutter');
+  await pressButton('Done');
+}
+
+export async function changeAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
   await flushUpdates();
 }
 

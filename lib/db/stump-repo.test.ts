@@ -4,12 +4,8 @@ import { MAX_STUMPS_PER_INVENTORY } from '@/constants/limits';
 import { calculateStump } from '@/lib/calculation/calculate-stump';
 import { roundDecimal } from '@/lib/calculation/decimal';
 import { measurementArbitrary } from '@/test/arbitraries';
-import {
-  buildStump,
-  createDeviceWithInventory,
-  duplicateFirstStump,
-  seedInventory,
-} from '@/test/builders';
+import { createDeviceWithInventory, duplicateFirstStump, seedInventory } from '@/test/builders';
+import { buildStump } from '@/test/records';
 import { BOTH_TABLES } from '@/test/tables';
 
 import { DuplicateStumpNumberError, StumpLimitError } from './errors';
