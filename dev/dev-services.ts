@@ -6,6 +6,7 @@ import { openSqliteConnection } from '@/lib/services/expo/sqlite-connection';
 import { Platform } from 'react-native';
 
 import { seedDatabase } from './datasets/seed-database';
+import { PERFORMANCE_MARKS } from './performance-marks';
 import { parseScenario, type Scenario } from './scenario';
 import { createStandInCamera } from './stand-ins/camera';
 import { createStandInCoefficientSource, standInTable } from './stand-ins/coefficient-source';
@@ -35,6 +36,7 @@ async function createBrowserStandIns(scenario: Scenario): Promise<Partial<AppSer
       if (scenario.database === 'failed') throw new Error('Simulated database failure');
       const connection = await openSqliteConnection(`${storageName}.db`);
       await seedDatabase(connection, photoStorage, scenario);
+      performance.mark(PERFORMANCE_MARKS.databaseOpened);
       return connection;
     },
     loadBaseMap() {

@@ -2,8 +2,7 @@ import type { HtmlBatch } from '@/lib/report/html/batches';
 import type { Exporter } from '@/lib/services/exporter';
 import { StorageFullError } from '@/lib/services/storage-full-error';
 
-/** The benchmark reads this performance mark. It is set once a file's content is complete. */
-export const EXPORT_READY_MARK = 'export-ready';
+import { PERFORMANCE_MARKS } from '@/dev/performance-marks';
 
 export function createBrowserExporter({ isStorageFull }: { isStorageFull: boolean }): Exporter {
   const rejectExport = () => Promise.reject(new StorageFullError(0));
@@ -15,7 +14,7 @@ export function createBrowserExporter({ isStorageFull }: { isStorageFull: boolea
 }
 
 function downloadCsv(fileName: string, text: string): Promise<void> {
-  performance.mark(EXPORT_READY_MARK);
+  performance.mark(PERFORMANCE_MARKS.exportReady);
   const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   return Promise.resolve();
@@ -25,7 +24,7 @@ function downloadCsv(fileName: string, text: string): Promise<void> {
 async function openForPrinting(fileName: string, batches: HtmlBatch[]): Promise<void> {
   const sources: string[] = [];
   for (const buildHtml of batches) sources.push(await buildHtml());
-  performance.mark(EXPORT_READY_MARK);
+  performance.mark(PERFORMANCE_MARKS.exportReady);
 
   const [report, ...otherDocuments] = sources.map((html) =>
     new DOMParser().parseFromString(html, 'text/html'),
