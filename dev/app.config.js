@@ -1,4 +1,4 @@
-const { expo: appConfig } = require('../app.json');
+const appConfig = require('../app.config');
 
 module.exports = {
   name: appConfig.name,
