@@ -68,7 +68,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24 };
 
 export const CORNER_RADIUS = 12;
 export const MIN_TOUCH_TARGET = 48;

@@ -2,13 +2,13 @@
 import { readFileSync } from 'node:fs';
 
 import { calculateStump } from '@/lib/calculation/calculate-stump';
+import { SAMPLE_PRICE_PER_M3 } from '@/lib/calculation/sample-stump';
 import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
 import { parseCoefficientTableFile } from '@/lib/coefficients/table-file';
 import { resolveFunctionalType } from '@/lib/coefficients/table-lookup';
 import { DEFAULT_SETTINGS } from '@/lib/model/settings';
 
 const SAMPLE_DIAMETERS_CM = ['10', '20', '40', '60', '80', '100'];
-const SAMPLE_PRICE_PER_M3 = '100';
 
 function printSamples(table: CoefficientTable): void {
   const parameters = {

@@ -19,7 +19,7 @@ const Tab = createBottomTabNavigator<InventoryTabParams>();
 export function InventoryTabs({ detail }: { detail: InventoryDetail }) {
   const { inventory } = detail;
   const { height, fontScale } = useWindowDimensions();
-  const isWindowLow = height / fontScale < MIN_HEIGHT_FOR_TOTALS_ON_MAP;
+  const isCompactHeight = height / fontScale < MIN_HEIGHT_FOR_TOTALS_ON_MAP;
   const openStumpForm = useOpenStumpForm(inventory.id);
   return (
     <Tab.Navigator
@@ -27,7 +27,7 @@ export function InventoryTabs({ detail }: { detail: InventoryDetail }) {
       screenOptions={{ headerShown: false }}
       layout={({ state, children }) => (
         <>
-          {isWindowLow && state.routeNames[state.index] === 'Map' ? (
+          {isCompactHeight && state.routeNames[state.index] === 'Map' ? (
             <CompactInventoryHeader name={inventory.name} />
           ) : (
             <InventoryHeader detail={detail} />

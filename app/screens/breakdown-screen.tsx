@@ -3,10 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { Breakdown } from '@/components/calculation/breakdown';
 import { DiameterFields } from '@/components/calculation/diameter-fields';
 import { useStumpForm } from '@/components/stump-form/stump-form-context';
-import {
-  useDiameterFieldProps,
-  useLiveCalculation,
-} from '@/components/stump-form/use-live-calculation';
+import { useDiameterFieldProps } from '@/components/stump-form/use-diameter-field-props';
+import { useLiveCalculation } from '@/components/stump-form/use-live-calculation';
 import { Button } from '@/components/ui/button';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';

@@ -2,8 +2,9 @@ import { InventoryFormFields } from '@/components/inventory/inventory-form-field
 import { useConfirmRecalculation } from '@/components/inventory/use-confirm-recalculation';
 import { useInventoryDeletion } from '@/components/inventory/use-inventory-deletion';
 import { Button } from '@/components/ui/button';
-import { FormScreen, useGuardedForm } from '@/components/ui/form-screen';
+import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-content';
+import { useGuardedForm } from '@/components/ui/use-guarded-form';
 import { useInventoryDetailSnapshot, useUpdateInventory } from '@/lib/data/inventories';
 import { createInventorySchema, toInventoryValues } from '@/lib/forms/inventory-form';
 import { useLocalizer } from '@/lib/i18n/use-localizer';

@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { InventoryFormFields } from '@/components/inventory/inventory-form-fields';
-import { FormScreen, useGuardedForm } from '@/components/ui/form-screen';
+import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-content';
+import { useGuardedForm } from '@/components/ui/use-guarded-form';
 import { useCreateInventory } from '@/lib/data/inventories';
 import { useSettingsSnapshot, type SettingsWithTable } from '@/lib/data/settings';
 import { createInventorySchema, createNewInventoryValues } from '@/lib/forms/inventory-form';

@@ -42,11 +42,11 @@ export function StumpFormScreen({ navigation }: ScreenProps<'StumpForm'>) {
   const submission = useStumpSubmission(capture, autosave);
   const releaseGuard = useDiscardGuard(autosave.hasChanges, () => {
     capture.cancel();
-    return autosave.discard().catch(showWriteError);
+    return autosave.discardDraft().catch(showWriteError);
   });
 
   function closeForm() {
-    autosave.suspend();
+    autosave.suspendWrites();
     releaseGuard();
     navigation.popTo('InventoryDetail', { inventoryId: inventory.id });
   }
@@ -55,7 +55,7 @@ export function StumpFormScreen({ navigation }: ScreenProps<'StumpForm'>) {
   function startNextStump(previousStump: StumpFields) {
     capture.cancel();
     form.reset(createNextStumpValues(randomUUID(), previousStump, table));
-    autosave.resume();
+    autosave.resumeWrites();
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     firstInputRef.current?.focus();
   }

@@ -11,7 +11,7 @@ import {
 } from '@/lib/drawing/cross-section';
 
 /** Below this size, in points, the drawing has fewer rings and a thinner bark. */
-const THUMBNAIL_SIZE = 60;
+const THUMBNAIL_SIZE_THRESHOLD = 60;
 
 interface CrossSectionProps extends PropsWithChildren {
   size: number;
@@ -28,7 +28,7 @@ export function CrossSection({
   children,
 }: CrossSectionProps) {
   const colors = useThemeColors();
-  const isThumbnail = size < THUMBNAIL_SIZE;
+  const isThumbnail = size < THUMBNAIL_SIZE_THRESHOLD;
   const { outlinePath, growthRingsPath } = buildCrossSection(aspectRatio, isThumbnail ? 3 : 9);
   const unitsPerPoint = 100 / size;
   const barkWidth = (isThumbnail ? 1.8 : 3.4) * unitsPerPoint;

@@ -78,12 +78,7 @@ export function DiameterFields({
             inputAccessoryViewButtonLabel={t('common.next')}
             onSubmitEditing={() => secondInputRef.current?.focus()}
           />
-          <InputBox
-            {...getInputProps('d2Cm')}
-            ref={secondInputRef}
-            returnKeyType="done"
-            inputAccessoryViewButtonLabel={t('common.done')}
-          />
+          <InputBox {...getInputProps('d2Cm')} ref={secondInputRef} returnKeyType="done" />
         </View>
         {crossSection && (
           <CrossSection

@@ -20,10 +20,11 @@ interface ExportSheetProps {
 export function ExportSheet({ summary: { inventory, totals }, onClose }: ExportSheetProps) {
   const { t } = useLocalizer();
   const query = useExportFormData(inventory.id);
-  const { progress, start, cancel } = useInventoryExport(inventory.id);
+  const { progress, startExport, cancelExport } = useInventoryExport(inventory.id, onClose);
   return (
-    // It stays open until the export settles, because Android rejects a second pending share.
-    <Sheet title={t('exporting.title')} onClose={progress ? cancel : onClose}>
+    // It stays open after an export. On iOS the share sheet can still be presented from it, and
+    // unmounting it then would leave an invisible modal that blocks all touches.
+    <Sheet title={t('exporting.title')} onClose={progress ? cancelExport : onClose}>
       {totals.stumpCount === 0 ? (
         <Column gap="md" style={[layout.centered, styles.emptyState]}>
           <IconIllustration icon="file-text" />
@@ -33,13 +34,7 @@ export function ExportSheet({ summary: { inventory, totals }, onClose }: ExportS
         </Column>
       ) : (
         <QueryContent query={query}>
-          {(data) => (
-            <ExportForm
-              {...data}
-              progress={progress}
-              onExport={(options) => start(options).then(onClose)}
-            />
-          )}
+          {(data) => <ExportForm {...data} progress={progress} onExport={startExport} />}
         </QueryContent>
       )}
     </Sheet>

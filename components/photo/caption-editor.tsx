@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
-import { useGuardedForm } from '@/components/ui/form-screen';
 import { ButtonRow, layout } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
+import { useGuardedForm } from '@/components/ui/use-guarded-form';
 import { SaveErrorMessage } from '@/components/ui/write-error';
 import { MAX_LABEL_LENGTH } from '@/constants/limits';
 import { createOptionalTextSchema } from '@/lib/forms/field-schemas';

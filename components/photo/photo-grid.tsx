@@ -77,7 +77,7 @@ function PhotoGridRow({
             photo={photo}
             label={t('photo.stumpPhoto', {
               number: stumpNumber,
-              position: firstPhotoIndex + index + 1,
+              photoNumber: firstPhotoIndex + index + 1,
             })}
             style={styles.cell}
             onPress={() => onPressPhoto(photo.id)}

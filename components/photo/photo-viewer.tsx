@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
@@ -10,7 +11,6 @@ import { ButtonRow, layout, Row } from '@/components/ui/layout';
 import { StickyFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useShowWriteError } from '@/components/ui/write-error';
-import { clamp } from '@/lib/drawing/geometry';
 import { joinDetails } from '@/lib/i18n/text';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import type { Photo } from '@/lib/model/photo';

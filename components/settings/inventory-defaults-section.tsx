@@ -14,7 +14,7 @@ import { useChangeSettings } from './use-change-settings';
 
 export function InventoryDefaultsSection({ settings, table }: SettingsWithTable) {
   const localizer = useLocalizer();
-  const { t, formatMultiplier, formatPrice, getLabel, getTableName } = localizer;
+  const { t, describeFunctionalType, describeTable, formatPrice } = localizer;
   const navigation = useAppNavigation();
   const changeSettings = useChangeSettings();
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
@@ -38,12 +38,12 @@ export function InventoryDefaultsSection({ settings, table }: SettingsWithTable)
         />
         <ListLink
           title={t('settings.defaultFunctionalType')}
-          description={`${getLabel(functionalType)} ${formatMultiplier(functionalType.valueMultiplier)}`}
+          description={describeFunctionalType(functionalType)}
           onPress={() => setIsTypeSheetOpen(true)}
         />
         <ListLink
           title={t('coefficients.title')}
-          description={joinDetails([getTableName(table), table.version])}
+          description={describeTable(table)}
           onPress={() => navigation.navigate('CoefficientTables')}
         />
       </GroupedList>

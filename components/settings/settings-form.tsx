@@ -3,8 +3,9 @@ import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
 import { AppText } from '@/components/ui/app-text';
-import { FormScreen, useGuardedForm } from '@/components/ui/form-screen';
+import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-content';
+import { useGuardedForm } from '@/components/ui/use-guarded-form';
 import { useSettingsSnapshot, useUpdateSettings } from '@/lib/data/settings';
 import type { Settings } from '@/lib/model/settings';
 import { useAppNavigation } from '@/lib/navigation/routes';

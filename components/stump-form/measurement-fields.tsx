@@ -9,7 +9,7 @@ import { Divider } from '@/components/ui/layout';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { useStumpForm } from './stump-form-context';
-import { useDiameterFieldProps } from './use-live-calculation';
+import { useDiameterFieldProps } from './use-diameter-field-props';
 
 /** The diameters, their cross-section and the bark checkbox. */
 export function MeasurementFields({ firstInputRef }: { firstInputRef: Ref<InputHandle> }) {

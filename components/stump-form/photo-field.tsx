@@ -56,7 +56,7 @@ export function PhotoField() {
           <PhotoThumbnail
             key={photo.id}
             photo={photo}
-            label={t('photo.formPhoto', { position: index + 1 })}
+            label={t('photo.formPhoto', { photoNumber: index + 1 })}
             style={styles.thumbnail}
             onPress={() => openPhoto(photo.id)}
           />

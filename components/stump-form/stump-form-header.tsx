@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { layout } from '@/components/ui/layout';
 import { Message } from '@/components/ui/message';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
-import { clamp } from '@/lib/drawing/geometry';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { useStumpForm } from './stump-form-context';

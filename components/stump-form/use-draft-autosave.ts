@@ -12,15 +12,15 @@ const WRITE_DELAY_MS = 400;
 const MAX_WRITE_DELAY_MS = 3_000;
 
 export interface DraftAutosave {
-  /** Whether the form differs from the saved stump, or from a blank form. */
+  /** True once the form is edited, and from the start for a resumed draft. */
   hasChanges: boolean;
   /** The failure of the latest write, or null. */
   error: unknown;
   /** Stops writing, so that no write can recreate the draft after it has been removed. */
-  suspend: () => void;
-  resume: () => void;
+  suspendWrites: () => void;
+  resumeWrites: () => void;
   /** Removes the draft and its new photo files. */
-  discard: () => Promise<void>;
+  discardDraft: () => Promise<void>;
 }
 
 /** Keeps the inventory's draft equal to the unsaved form. */
@@ -53,23 +53,24 @@ export function useDraftAutosave(): DraftAutosave {
     [form, scheduleWrite],
   );
 
-  // A position and a photo cannot be typed again, and a hidden app can be terminated at any time.
+  // The cleanup flushes the pending write when a dependency changes and on unmount. A position and
+  // a photo cannot be typed again, and a hidden app can be terminated at any time.
   useEffect(() => () => scheduleWrite.flush(), [scheduleWrite, location, photoChanges, isVisible]);
 
-  function suspend() {
+  function suspendWrites() {
     isSuspendedRef.current = true;
     reset();
   }
 
-  function resume() {
+  function resumeWrites() {
     isSuspendedRef.current = false;
     scheduleWrite();
   }
 
-  function discard() {
-    suspend();
+  function discardDraft() {
+    suspendWrites();
     return mutateAsync(null);
   }
 
-  return { hasChanges, error, suspend, resume, discard };
+  return { hasChanges, error, suspendWrites, resumeWrites, discardDraft };
 }

@@ -10,41 +10,21 @@ import type { StumpFormOutput } from '@/lib/forms/stump-form';
 import { useExclusiveAction } from '@/lib/hooks/use-exclusive-action';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 import type { StumpFields } from '@/lib/model/stump';
-import { useAppNavigation } from '@/lib/navigation/routes';
 
 import { useStumpForm } from './stump-form-context';
 import type { DraftAutosave } from './use-draft-autosave';
+import { useSettleCapture } from './use-settle-capture';
 
 type SavedHandler = (fields: StumpFields) => void;
 
 /** Returns the action that validates and saves the stump form. A failure leaves the form as it is. */
 export function useStumpSubmission(capture: LocationCapture, autosave: DraftAutosave) {
   const { t } = useLocalizer();
-  const navigation = useAppNavigation();
+  const settleCapture = useSettleCapture(capture);
   const { form, inventory } = useStumpForm();
   const { mutateAsync: saveStump } = useSaveStump(inventory.id);
   const showDialog = useShowDialog();
   const showToast = useShowToast();
-
-  /** Asks whether to wait for the capture in progress. Resolves with whether to go on saving. */
-  async function settleCapture(): Promise<boolean> {
-    const hasLocation = form.getValues('location') !== null;
-    const choice = await showDialog({
-      title: t('location.pending.title'),
-      message: t('location.pending.message'),
-      actions: [
-        { id: 'wait', label: t('location.pending.wait') },
-        {
-          id: 'save',
-          label: t(`location.pending.${hasLocation ? 'saveWithPrevious' : 'saveWithout'}`),
-        },
-      ],
-    });
-    // A user who has opened the camera meanwhile is still working on this stump.
-    if (choice === 'wait') return (await capture.waitForFix()) && navigation.isFocused();
-    if (choice === 'save') capture.cancel();
-    return choice === 'save';
-  }
 
   /** Shows the rejections that the user can resolve, and rethrows any other error. */
   function handleSaveError(error: unknown, number: number) {
@@ -62,11 +42,11 @@ export function useStumpSubmission(capture: LocationCapture, autosave: DraftAuto
 
   async function saveOutput(output: StumpFormOutput, onSaved: SavedHandler) {
     const { number, location } = output;
-    autosave.suspend();
+    autosave.suspendWrites();
     try {
       await saveStump(output);
     } catch (error) {
-      autosave.resume();
+      autosave.resumeWrites();
       handleSaveError(error, number);
       return;
     }

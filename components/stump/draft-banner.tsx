@@ -37,7 +37,7 @@ export function DraftBanner({ inventoryId }: { inventoryId: string }) {
     <Row style={[layout.spaceBetween, styles.banner, { backgroundColor: colors.surfaceVariant }]}>
       <View style={styles.title}>
         <DraftLabel draft={draft} />
-      </View>{' '}
+      </View>
       <Row gap="xs" style={styles.actions}>
         <Button
           variant="text"

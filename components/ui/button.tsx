@@ -8,7 +8,7 @@ import { layout } from './layout';
 import { Touchable, type TouchableProps } from './touchable';
 import { createStyleHook, useThemeColors } from './use-theme';
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   /** A screen has one filled button, for its main action. */

@@ -1,4 +1,12 @@
-import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import {
+  createContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -17,6 +25,8 @@ interface DialogRequest<ActionId extends string> {
   /** The first is the main action. A button that dismisses the dialog follows them. */
   actions?: { id: ActionId; label: string; isDestructive?: boolean }[];
   dismissLabel?: string;
+  /** Closes the dialog with its value, unless the user has closed it first. */
+  automaticChoice?: Promise<ActionId | null>;
 }
 
 /** Resolves with the id of the chosen action, or with null when the dialog is dismissed. */
@@ -31,20 +41,23 @@ interface DialogProps<ActionId extends string> extends DialogRequest<ActionId> {
 const ShowDialogContext = createContext<ShowDialog | null>(null);
 
 export function DialogProvider({ children }: PropsWithChildren) {
-  const [dialog, setDialog] = useState<ReactNode>(null);
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
 
-  const showDialog: ShowDialog = (request) =>
-    new Promise((resolve) => {
-      setDialog(
-        <Dialog
-          {...request}
-          onClose={(actionId) => {
-            setDialog(null);
-            resolve(actionId);
-          }}
-        />,
-      );
+  const dismissCurrentRef = useRef<(() => void) | null>(null);
+
+  function showDialog<ActionId extends string>(request: DialogRequest<ActionId>) {
+    dismissCurrentRef.current?.();
+    return new Promise<ActionId | null>((resolve) => {
+      const key = randomUUID();
+      function closeDialog(actionId: ActionId | null) {
+        setDialog((current) => (current?.key === key ? null : current));
+        resolve(actionId);
+      }
+      dismissCurrentRef.current = () => closeDialog(null);
+      setDialog(<Dialog key={key} {...request} onClose={closeDialog} />);
+      void request.automaticChoice?.then(closeDialog);
     });
+  }
 
   return (
     <ShowDialogContext value={showDialog}>

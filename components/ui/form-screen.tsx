@@ -1,7 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { PropsWithChildren } from 'react';
-import { useForm, useFormState, type DefaultValues, type FieldValues } from 'react-hook-form';
-import type { ZodType } from 'zod';
 
 import { useExclusiveAction } from '@/lib/hooks/use-exclusive-action';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
@@ -9,21 +6,7 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 import { Button } from './button';
 import { ScrollScreen } from './screen';
 import { ScreenHeader } from './screen-header';
-import { useDiscardGuard } from './use-discard-guard';
 import { SaveErrorMessage } from './write-error';
-
-/** A validated form that asks before its changes are discarded. See `useDiscardGuard`. */
-export function useGuardedForm<Values extends FieldValues, Output>(
-  schema: ZodType<Output, Values>,
-  defaultValues: DefaultValues<Values>,
-) {
-  const { control, handleSubmit } = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
-  const { isDirty } = useFormState({ control });
-  return { control, handleSubmit, releaseGuard: useDiscardGuard(isDirty) };
-}
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing, typography } from '@/constants/theme';
+import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { AppText } from './app-text';
 import { useFieldBoxStyle } from './field';
@@ -46,6 +47,7 @@ export function InputBox({
   onBlur,
   ...inputProps
 }: InputBoxProps) {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -65,6 +67,8 @@ export function InputBox({
         ref={inputRef}
         aria-label={label}
         cursorColor={colors.primary}
+        // Labels the button above an iOS number pad. A recycled native input otherwise shows it blank.
+        inputAccessoryViewButtonLabel={t('common.done')}
         maxFontSizeMultiplier={isFigure ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text}
         style={[
           typography[variant],

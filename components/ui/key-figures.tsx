@@ -6,7 +6,7 @@ import { useLayoutSize } from '@/lib/hooks/use-layout-size';
 import { AppText } from './app-text';
 import { Quantity } from './quantity';
 
-export interface KeyFigure {
+interface KeyFigure {
   label: string;
   value: string;
   unit?: string;

@@ -18,7 +18,7 @@ export function Row({ gap = 'sm', style, ...viewProps }: StackProps) {
   return <View style={[layout.row, { columnGap: spacing[gap] }, style]} {...viewProps} />;
 }
 
-/** Buttons side by side, which wrap when they do not fit. Give each the `layout.grow` style. */
+/** Buttons side by side, which wrap when they do not fit. Each needs a style with `flexGrow`. */
 export function ButtonRow(viewProps: ViewProps) {
   return <View style={layout.wrappingRow} {...viewProps} />;
 }

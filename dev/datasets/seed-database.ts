@@ -45,6 +45,8 @@ export async function seedDatabase(
   ]);
   if ((await inventoryRepo.listInventories()).length > 0) return;
 
+  // Durable commits would take minutes for thousands of stumps.
+  await connection.executeScript('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
   for (const { stumps, ...fields } of DATASET_FACTORIES[data](createRandomGenerator(seed))) {
     const inventoryId = randomUUID();
     await inventoryRepo.createInventory({
@@ -58,6 +60,7 @@ export async function seedDatabase(
       await stumpRepo.saveStump(inventoryId, stump, { ...NO_PHOTO_CHANGES, addedPhotos });
     }
   }
+  await connection.executeScript('PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL');
 }
 
 function createPhotos(

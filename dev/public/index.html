@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Stumpage</title>
+    <link rel="icon" href="data:," />
     <style>
       html,
       body {
@@ -26,6 +27,11 @@
         max-width: 450px;
         margin: 0 auto;
         overflow: hidden;
+      }
+      /* A covered screen keeps its layout, as on a phone. At zero height, a list mounts every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
       }
       /* The box around an input draws its focus ring. */
       input,

@@ -21,9 +21,14 @@ function downloadCsv(fileName: string, text: string): Promise<void> {
 }
 
 /** Opens the pages of all batches in a new tab, and prints it once its images have loaded. */
-async function openForPrinting(fileName: string, batches: HtmlBatch[]): Promise<void> {
+async function openForPrinting(
+  fileName: string,
+  batches: HtmlBatch[],
+  signal: AbortSignal,
+): Promise<void> {
   const sources: string[] = [];
   for (const buildHtml of batches) sources.push(await buildHtml());
+  if (signal.aborted) return;
   performance.mark(PERFORMANCE_MARKS.exportReady);
 
   const [report, ...otherDocuments] = sources.map((html) =>

@@ -67,6 +67,6 @@ test.each([
 
 test('states that the Forest Code table has no bark or quality correction', () => {
   const steps = describeSteps({ ...FOREST_CODE, overBark: false, qualityClass: 'I' });
-  expect(steps.average).toContain('This table makes no bark correction');
+  expect(steps.average).toContain('The table makes no bark correction for this group');
   expect(steps.value).toContain('This table makes no quality correction');
 });

@@ -7,7 +7,7 @@ import type { DiameterClassVolume, FormulaVolume } from './calculate-volume';
 import { toDecimal, type Decimal } from './decimal';
 
 /** Plain text, or a number from the coefficient table, which is rendered with emphasis. */
-export type StepSegment = string | { coefficient: string };
+type StepSegment = string | { coefficient: string };
 export type StepLine = StepSegment[];
 
 export interface CalculationStep {

@@ -4,8 +4,7 @@ import { toDecimal, type Decimal } from './decimal';
 
 export type DecimalInputError = 'empty' | 'notANumber' | 'multipleSeparators' | 'tooManyDecimals';
 
-export type DecimalInputResult =
-  { ok: true; value: Decimal } | { ok: false; reason: DecimalInputError };
+type DecimalInputResult = { ok: true; value: Decimal } | { ok: false; reason: DecimalInputError };
 
 /**
  * Parses a typed, unsigned decimal. A comma and a point are both decimal separators, because a

@@ -5,7 +5,7 @@ import type { Settings } from '@/lib/model/settings';
 import { calculateStump, type StumpCalculation } from './calculate-stump';
 
 /** A round figure for illustrations while Settings has no price. No inventory ever uses it. */
-const SAMPLE_PRICE_PER_M3 = '100';
+export const SAMPLE_PRICE_PER_M3 = '100';
 
 /** Calculates the example stump that Settings shows and that table practice starts from. */
 export function calculateSampleStump(

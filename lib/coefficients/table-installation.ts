@@ -37,7 +37,7 @@ export function decideInstallation(
 }
 
 /** Parsed tables have one key order, so equal content gives equal JSON. */
-function serializeWithoutLabels(table: CoefficientTable): string {
+export function serializeWithoutLabels(table: CoefficientTable): string {
   return JSON.stringify(table, (key, value: unknown) =>
     key === 'label' || key === 'labelRo' ? undefined : value,
   );

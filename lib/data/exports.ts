@@ -32,21 +32,21 @@ export interface ExportProgress {
   isCancelling: boolean;
 }
 
-export interface InventoryExport {
+interface InventoryExport {
   /** Null while no export is running. */
   progress: ExportProgress | null;
-  /** Resolves when the share sheet has closed, or when a cancelled export has stopped. */
-  start: (options: ExportOptions) => Promise<void>;
-  /** Stops the running export before its next batch. */
-  cancel: () => void;
+  startExport: (options: ExportOptions) => Promise<void>;
+  /** Stops the running export after its current batch. */
+  cancelExport: () => void;
 }
 
-export function useInventoryExport(inventoryId: string): InventoryExport {
+/** `onCancelled` is called once a cancelled export has stopped, so two exports never overlap. */
+export function useInventoryExport(inventoryId: string, onCancelled: () => void): InventoryExport {
   const localizer = useLocalizer();
   const { exporter, photoStorage } = useServices();
   const { inventoryRepo, photoRepo, settingsRepo, stumpRepo } = useRepositories();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
-  const isCancelledRef = useRef(false);
+  const abortControllerRef = useRef<AbortController | null>(null);
 
   async function loadReport(): Promise<Report> {
     return {
@@ -58,36 +58,38 @@ export function useInventoryExport(inventoryId: string): InventoryExport {
     };
   }
 
-  function trackProgress(batches: HtmlBatch[]): HtmlBatch[] {
+  function trackProgress(batches: HtmlBatch[], signal: AbortSignal): HtmlBatch[] {
     return batches.map((buildHtml, index) => () => {
-      if (isCancelledRef.current) throw new Error(`Export cancelled before batch ${index}`);
+      if (signal.aborted) throw new Error(`Export cancelled before batch ${index}`);
       setProgress({ completedFraction: (index + 1) / (batches.length + 1), isCancelling: false });
       return buildHtml();
     });
   }
 
-  async function shareReport(options: ExportOptions): Promise<void> {
+  async function shareReport(options: ExportOptions, signal: AbortSignal): Promise<void> {
     const report = applyExportOptions(await loadReport(), options);
     const fileName = buildExportFileName(report.inventory, options.format);
     if (options.format === 'csv') return exporter.shareCsv(fileName, buildCsv(report, localizer));
     const batches = buildHtmlBatches(report, localizer, photoStorage.readPrintCopy);
-    return exporter.sharePdf(fileName, trackProgress(batches));
+    return exporter.sharePdf(fileName, trackProgress(batches, signal), signal);
   }
 
-  function start(options: ExportOptions): Promise<void> {
-    isCancelledRef.current = false;
+  async function startExport(options: ExportOptions): Promise<void> {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setProgress({ completedFraction: 0, isCancelling: false });
-    return shareReport(options)
+    await shareReport(options, signal)
       .catch((error: unknown) => {
-        if (!isCancelledRef.current) throw error;
+        if (!signal.aborted) throw error;
       })
       .finally(() => setProgress(null));
+    if (signal.aborted) onCancelled();
   }
 
-  function cancel() {
-    isCancelledRef.current = true;
+  function cancelExport() {
+    abortControllerRef.current?.abort();
     setProgress((current) => current && { ...current, isCancelling: true });
   }
 
-  return { progress, start, cancel };
+  return { progress, startExport, cancelExport };
 }

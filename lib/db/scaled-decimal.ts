@@ -20,8 +20,8 @@ function defineScaledDecimal(decimalPlaces: number) {
   });
 }
 
-export const amount = defineScaledDecimal(AMOUNT_DECIMAL_PLACES);
-export const volume = defineScaledDecimal(MAX_VOLUME_DECIMAL_PLACES);
+export const amountColumn = defineScaledDecimal(AMOUNT_DECIMAL_PLACES);
+export const volumeColumn = defineScaledDecimal(MAX_VOLUME_DECIMAL_PLACES);
 
 /** Sums a scaled column. The sum is read as text because it may exceed 2^53. */
 export function sumColumn(column: SQLiteColumn): SQL<Decimal> {

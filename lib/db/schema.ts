@@ -19,7 +19,7 @@ import {
 import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
 import type { StumpFormValues } from '@/lib/forms/stump-form';
 
-import { amount, volume } from './scaled-decimal';
+import { amountColumn, volumeColumn } from './scaled-decimal';
 
 /** A CHECK constraint cannot have bound parameters, so limits are written into `condition`. */
 function defineCheck(name: string, condition: string) {
@@ -46,7 +46,7 @@ export const settings = sqliteTable(
   'settings',
   {
     id: integer('id').primaryKey().default(1),
-    defaultPricePerM3: amount('default_price_per_m3'),
+    defaultPricePerM3: amountColumn('default_price_per_m3'),
     currency: text('currency').notNull(),
     defaultFunctionalType: text('default_functional_type'),
     rounding: integer('rounding').notNull(),
@@ -73,7 +73,7 @@ export const inventories = sqliteTable(
     parcelCode: text('parcel_code'),
     date: text('date').notNull(),
     notes: text('notes'),
-    pricePerM3: amount('price_per_m3').notNull(),
+    pricePerM3: amountColumn('price_per_m3').notNull(),
     currency: text('currency').notNull(),
     functionalType: text('functional_type').notNull(),
     volumeDecimalPlaces: integer('volume_decimal_places').notNull(),
@@ -108,11 +108,11 @@ export const stumps = sqliteTable(
     overBark: integer('over_bark', { mode: 'boolean' }).notNull(),
     qualityClass: text('quality_class'),
     avgDiameterCm: text('avg_diameter_cm').notNull(),
-    volumeM3: volume('volume_m3').notNull(),
-    valueAmount: amount('value_amount').notNull(),
-    treeDamageAmount: amount('tree_damage_amount'),
-    lostFunctionsAmount: amount('lost_functions_amount'),
-    legalDamageAmount: amount('legal_damage_amount'),
+    volumeM3: volumeColumn('volume_m3').notNull(),
+    valueAmount: amountColumn('value_amount').notNull(),
+    treeDamageAmount: amountColumn('tree_damage_amount'),
+    lostFunctionsAmount: amountColumn('lost_functions_amount'),
+    legalDamageAmount: amountColumn('legal_damage_amount'),
     latitude: real('latitude'),
     longitude: real('longitude'),
     accuracyM: real('accuracy_m'),

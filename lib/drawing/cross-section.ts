@@ -1,5 +1,7 @@
 /** The end-grain drawing of a stump, centred on the origin. D1 is horizontal and D2 vertical. */
-import { clamp, type Point } from './geometry';
+import { clamp } from 'es-toolkit/math';
+
+import type { Point } from './geometry';
 import { toClosedCurvePath } from './svg-path';
 
 export const CROSS_SECTION_VIEW_BOX = '-50 -50 100 100';

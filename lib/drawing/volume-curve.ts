@@ -7,12 +7,12 @@ const MIN_AXIS_DIAMETER_CM = 100;
 const AXIS_DIAMETER_STEP_CM = 50;
 const FORMULA_SEGMENT_COUNT = 50;
 
-export interface VolumePoint {
+interface VolumePoint {
   diameterCm: number;
   volumeM3: number;
 }
 
-export interface VolumeCurve {
+interface VolumeCurve {
   points: VolumePoint[];
   /** The top of the volume axis. Its half is also a round number. */
   axisVolumeM3: number;

@@ -6,7 +6,7 @@ import { getMetersPerPoint, type MapProjection, type Viewport } from './viewport
 export const MIN_GRID_ZOOM = 12;
 const MAX_SCALE_BAR_LENGTH = 120;
 
-export interface ScaleBar {
+interface ScaleBar {
   distanceM: number;
   /** In points. */
   length: number;

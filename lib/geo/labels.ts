@@ -15,7 +15,7 @@ const LABEL_LAYERS = [
   { layer: 'otherLocalities', minZoom: 9, maxZoom: Infinity },
 ] as const;
 
-export interface MapLabel {
+interface MapLabel {
   layer: (typeof LABEL_LAYERS)[number]['layer'];
   name: string;
   point: Point;

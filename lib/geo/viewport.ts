@@ -1,7 +1,8 @@
 /** The Web Mercator view of the map. At zoom z the equator is 256 × 2^z points long. */
 import { geoBounds, geoMercator, type GeoProjection } from 'd3-geo';
+import { clamp } from 'es-toolkit/math';
 
-import { clamp, type Point, type Size } from '@/lib/drawing/geometry';
+import type { Point, Size } from '@/lib/drawing/geometry';
 import type { Coordinates } from '@/lib/model/stump';
 
 import type { Bounds } from './base-map';

@@ -21,6 +21,14 @@ function formatCoordinates({ latitude, longitude }: Coordinates): string {
     .join(', ');
 }
 
+/** Returns the device's offset at `timestamp`, such as "UTC+02:00". */
+function formatUtcOffset(timestamp: number): string {
+  const offsetMinutes = -new Date(timestamp).getTimezoneOffset();
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
+  return `UTC${offsetMinutes < 0 ? '−' : '+'}${hours}:${minutes}`;
+}
+
 export function createFormatters(language: Language) {
   const { dateLocale, decimalSeparator, groupSeparator } = CONVENTIONS[language];
   // An IsoDate parses as UTC midnight, so it is formatted in UTC.
@@ -68,6 +76,8 @@ export function createFormatters(language: Language) {
     formatDiameterClass,
     formatDate,
     formatDateTime,
+    formatZonedDateTime: (timestamp: number) =>
+      `${formatDateTime(timestamp)} (${formatUtcOffset(timestamp)})`,
     formatCoordinates,
     /** Rounds up, so that the accuracy is never overstated. */
     formatAccuracy: (accuracyM: number) => `±${formatDecimal(Math.ceil(accuracyM))}\u00a0m`,

@@ -1,10 +1,11 @@
-import type { CoefficientTable } from '@/lib/coefficients/coefficient-table';
+import type { CoefficientTable, FunctionalType } from '@/lib/coefficients/coefficient-table';
 import { getSpeciesGroup } from '@/lib/coefficients/table-lookup';
 import type { StumpLocation } from '@/lib/model/stump';
 
 import { createFormatters } from './formatters';
 import { i18n } from './i18n';
 import type { Language } from './language';
+import { joinDetails } from './text';
 
 function createLocalizer(language: Language) {
   const t = i18n.getFixedT(language);
@@ -13,6 +14,10 @@ function createLocalizer(language: Language) {
   /** Returns the label of a coefficient table entry. */
   function getLabel({ label, labelRo }: { label: string; labelRo?: string }): string {
     return language === 'ro' && labelRo ? labelRo : label;
+  }
+
+  function getTableName({ label, labelRo, version }: CoefficientTable): string {
+    return getLabel({ label: label ?? t('calculation.unnamedTable', { version }), labelRo });
   }
 
   function describeAccuracy({ source, accuracyM }: StumpLocation): string {
@@ -30,8 +35,10 @@ function createLocalizer(language: Language) {
     getLabel,
     getSpeciesLabel: (table: CoefficientTable, code: string) =>
       getLabel(getSpeciesGroup(table, code)),
-    getTableName: ({ label, labelRo, version }: CoefficientTable) =>
-      getLabel({ label: label ?? t('calculation.unnamedTable', { version }), labelRo }),
+    getTableName,
+    describeTable: (table: CoefficientTable) => joinDetails([getTableName(table), table.version]),
+    describeFunctionalType: (type: FunctionalType) =>
+      `${getLabel(type)} ${formatters.formatMultiplier(type.valueMultiplier)}`,
   };
 }
 

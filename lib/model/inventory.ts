@@ -42,7 +42,7 @@ export interface Totals {
   valueAmount: Decimal;
 }
 
-export interface SpeciesTotals extends Totals {
+interface SpeciesTotals extends Totals {
   speciesGroup: string;
 }
 

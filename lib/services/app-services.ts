@@ -10,7 +10,7 @@ import type { Exporter } from './exporter';
 import type { LocationService } from './location-service';
 import type { CameraService, PhotoStorage } from './photo-services';
 
-/** Everything that touches the device. The entry point hands it to `App`. */
+/** The device services that an entry point can replace. It hands them to `App`. */
 export interface AppServices {
   openSqlConnection: () => Promise<SqlConnection>;
   /** Installed at launch, in order. On a first launch the first one becomes active. */

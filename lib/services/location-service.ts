@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { LOCATION_TIMEOUT_MS } from '@/constants/limits';
 import type { LocationFix } from '@/lib/model/stump';
 
-export type LocationAccess = 'granted' | 'denied' | 'servicesOff';
+type LocationAccess = 'granted' | 'denied' | 'servicesOff';
 
 export interface LocationService {
   /** The only method that can show the system's permission prompt. */
@@ -18,7 +18,7 @@ export interface LocationService {
 
 export type CaptureFailure = 'denied' | 'servicesOff' | 'noFix';
 
-export type CaptureResult = { ok: true; fix: LocationFix } | { ok: false; reason: CaptureFailure };
+type CaptureResult = { ok: true; fix: LocationFix } | { ok: false; reason: CaptureFailure };
 
 /** Requests access, then waits up to LOCATION_TIMEOUT_MS for a fix. It never rejects. */
 export async function captureFix(service: LocationService): Promise<CaptureResult> {

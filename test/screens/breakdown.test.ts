@@ -30,7 +30,7 @@ test('diameters typed in the breakdown are in the form afterwards', async () => 
   expect(screen.getByLabelText('Value: 123.30 RON')).toBeOnTheScreen();
 });
 
-test('works out both parts of the legal damage', async () => {
+test('calculates both parts of the legal damage', async () => {
   await openNewStumpForm({ table: bundledTable, pricePerM3: '164', functionalType: 'T4' });
   await pressControl('radio', 'Other broadleaves');
   await enterDiameters('60', '60');

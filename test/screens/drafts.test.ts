@@ -11,7 +11,7 @@ import {
   takePhotos,
 } from '@/test/user-actions';
 
-const AUTOSAVE_DELAY_MS = 1_000;
+const AUTOSAVE_WAIT_MS = 1_000;
 
 function countDrafts(device) {
   return device.database.selectRows('select 1 from stump_drafts').length;
@@ -43,18 +43,18 @@ test('Resume restores the diameters, the fix and both photos', async () => {
   expect(device.photoStorage.listPaths()).toHaveLength(4);
 });
 
-test("marks only its own inventory's card", async () => {
+test("a draft marks only its own inventory's card", async () => {
   await relaunchWithDraft();
   expect(screen.getByRole('button', { name: /Unsaved stump 2/ })).toHaveTextContent(/^Parcel 12A/);
 });
 
-test('is excluded from the totals', async () => {
+test('a draft is excluded from the totals', async () => {
   await relaunchWithDraft();
   await pressButton(/^Parcel 12A/);
   expect(screen.getByLabelText('Stumps: 1')).toBeOnTheScreen();
 });
 
-test('is excluded from an export', async () => {
+test('a draft is excluded from an export', async () => {
   const { device } = await relaunchWithDraft();
   await pressButton(/^Parcel 12A/);
   await pressButton('Export');
@@ -62,7 +62,7 @@ test('is excluded from an export', async () => {
   expect(device.exporter.sharedFiles[0].text).not.toMatch(/<td>42\.0|<img/);
 });
 
-test('does not open in another inventory', async () => {
+test('a draft does not open in another inventory', async () => {
   await relaunchWithDraft();
   await pressButton(/^Parcel 9/);
   await pressButton('Add stump');
@@ -75,7 +75,7 @@ test.each(['Save', 'Save & next'])(
     const { device, inventory } = await relaunchWithDraft();
     await resumeDraft();
     await pressButton(button);
-    await advanceTime(AUTOSAVE_DELAY_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
     expect(countDrafts(device)).toBe(0);
     expect(await device.photoRepo.countInventoryPhotos(inventory.id)).toBe(2);
     expect(device.photoStorage.listPaths()).toHaveLength(4);
@@ -109,7 +109,7 @@ test('closing a resumed form without a change asks first', async () => {
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
-test('is deleted with its inventory', async () => {
+test('a draft is deleted with its inventory', async () => {
   const { device } = await relaunchWithDraft();
   await pressButton(/^Parcel 12A/);
   await pressButton('Edit');
@@ -119,7 +119,7 @@ test('is deleted with its inventory', async () => {
   expect(device.photoStorage.listPaths()).toEqual([]);
 });
 
-test('is written at once when the app enters the background', async () => {
+test('a draft is written at once when the app enters the background', async () => {
   const { device } = await openNewStumpForm();
   await enterText('D1', '40');
   expect(countDrafts(device)).toBe(0);
@@ -132,7 +132,7 @@ describe('the draft of a saved stump', () => {
     const seeded = await openInventory({ stumps: [{}] });
     await pressButton(/40 \/ 44/);
     await enterText('D1', '41');
-    await advanceTime(AUTOSAVE_DELAY_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
     return seeded;
   }
 

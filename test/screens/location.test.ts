@@ -144,6 +144,26 @@ describe('capture', () => {
     expect(await listLocations(seeded)).toEqual([{ ...FIX, source: 'gps' }]);
   });
 
+  test('keeps the previous location when the fix arrives before that choice', async () => {
+    const seeded = await openLocatedStump();
+    const resolveFix = seeded.device.location.deferNextFix();
+    await pressButton('Capture');
+    await pressButton('Save');
+    resolveFix();
+    await flushUpdates();
+    await pressButton('Save with previous location');
+    expect(await listLocations(seeded)).toEqual([OTHER_LOCATION]);
+  });
+
+  test('does not save when the wait is cancelled', async () => {
+    const seeded = await startPendingCapture();
+    await pressButton('Save');
+    await pressButton('Wait for position');
+    await pressButton('Cancel');
+    await seeded.deliverFix();
+    expect(await listLocations(seeded)).toEqual([]);
+  });
+
   test('does not save when the awaited fix times out', async () => {
     const seeded = await startPendingCapture();
     await pressButton('Save');

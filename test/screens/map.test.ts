@@ -85,7 +85,7 @@ test('a pinch scales the map about its focal point', async () => {
   expect(getPinX(1)).toBeCloseTo(MAP_CENTER.x + 50);
 });
 
-test('Show all stumps brings back a pin that is out of view', async () => {
+test('Show all stumps fits the viewport to a pin that is out of view', async () => {
   await openMap([{ location }]);
   await panMap(2000);
   await pressButton('Show all stumps');

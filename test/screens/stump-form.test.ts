@@ -99,7 +99,7 @@ describe('Save & next', () => {
     }
   });
 
-  test('leaves a form that one Close exits without a question', async () => {
+  test('leaves a form that one Close closes without a confirmation', async () => {
     await openNewStumpForm();
     await enterDiameters('40', '44');
     await pressButton('Save & next');

@@ -7,7 +7,7 @@ export const calculation = {
   viewTable: 'View coefficient table',
   steps: {
     average: 'Average diameter',
-    noBarkCorrection: 'This table makes no bark correction',
+    noBarkCorrection: 'The table makes no bark correction for this group',
     bark: 'Diameter over bark, d',
     measuredOverBark: 'Measured over bark, so no correction',
     barkFormula: 'average × bark factor',

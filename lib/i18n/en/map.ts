@@ -18,6 +18,7 @@ export const location = {
     title: 'Still finding the position',
     message: 'Stay by the stump. If you wait, it is saved as soon as the position arrives.',
     wait: 'Wait for position',
+    waiting: 'The stump is saved as soon as the position arrives.',
     saveWithout: 'Save without location',
     saveWithPrevious: 'Save with previous location',
   },

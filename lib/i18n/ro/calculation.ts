@@ -9,7 +9,7 @@ export const calculation: RomanianMessages['calculation'] = {
   viewTable: 'Vezi tabelul de coeficienți',
   steps: {
     average: 'Diametru mediu',
-    noBarkCorrection: 'Acest tabel nu aplică o corecție pentru coajă',
+    noBarkCorrection: 'Tabelul nu aplică o corecție de coajă acestei grupe',
     bark: 'Diametru cu coajă, d',
     measuredOverBark: 'Măsurat cu coajă, deci fără corecție',
     barkFormula: 'diametru mediu × factor de coajă',

@@ -20,6 +20,7 @@ export const location: RomanianMessages['location'] = {
     title: 'Poziția încă se caută',
     message: 'Rămâi lângă cioată. Dacă aștepți, se salvează imediat ce poziția este găsită.',
     wait: 'Așteaptă poziția',
+    waiting: 'Cioata se salvează imediat ce poziția este găsită.',
     saveWithout: 'Salvează fără poziție',
     saveWithPrevious: 'Salvează cu poziția anterioară',
   },

@@ -35,7 +35,7 @@ export function buildPhotoPage(
 
 function renderFigure(
   { dataUri, stumpNumber, takenAt, caption }: PrintablePhoto,
-  { t, formatDateTime }: Localizer,
+  { t, formatZonedDateTime }: Localizer,
 ): Markup {
   const captionHeight = estimateTextHeight(
     caption ?? '',
@@ -49,7 +49,7 @@ function renderFigure(
   return markup`<figure>
     <div style="height:${imageHeight}px">${image}</div>
     <figcaption>
-      <p><b>${t('common.stumpTitle', { number: stumpNumber })}</b> · ${formatDateTime(takenAt)}</p>
+      <p><b>${t('common.stumpTitle', { number: stumpNumber })}</b> · ${formatZonedDateTime(takenAt)}</p>
       <p>${caption}</p>
     </figcaption>
   </figure>`;

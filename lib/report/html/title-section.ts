@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import { getFunctionalType } from '@/lib/coefficients/table-lookup';
 import { buildCrossSection, CROSS_SECTION_VIEW_BOX } from '@/lib/drawing/cross-section';
 import type { Localizer } from '@/lib/i18n/localizer';
-import { joinDetails, NO_VALUE } from '@/lib/i18n/text';
+import { NO_VALUE } from '@/lib/i18n/text';
 import type { Report } from '@/lib/report/report';
 
 import { markup } from './markup';
@@ -37,7 +37,7 @@ export function buildTitleSection(report: Report, localizer: Localizer): Section
 
 function listTitleFields(report: Report, localizer: Localizer): TitleField[] {
   const { inventory, inspectorName, generatedAt, totals } = report;
-  const { t, getLabel, getTableName, formatMultiplier } = localizer;
+  const { t } = localizer;
   const table = inventory.coefficientTable;
   const type = getFunctionalType(table, inventory.functionalType);
   return [
@@ -45,25 +45,12 @@ function listTitleFields(report: Report, localizer: Localizer): TitleField[] {
     [t('inventory.form.locationLabel'), inventory.locationLabel],
     [t('inventory.form.date'), localizer.formatDate(inventory.date)],
     [t('inventory.form.price'), localizer.formatPrice(inventory.pricePerM3, inventory.currency)],
-    [
-      t('inventory.form.functionalType'),
-      `${getLabel(type)} ${formatMultiplier(type.valueMultiplier)}`,
-    ],
-    [t('coefficients.title'), joinDetails([getTableName(table), table.version])],
+    [t('inventory.form.functionalType'), localizer.describeFunctionalType(type)],
+    [t('coefficients.title'), localizer.describeTable(table)],
     [t('report.inspector'), inspectorName],
     [t('common.stumps'), localizer.formatDecimal(totals.stumpCount)],
-    [
-      t('report.generatedAt'),
-      `${localizer.formatDateTime(generatedAt)} (${formatUtcOffset(generatedAt)})`,
-    ],
+    [t('report.generatedAt'), localizer.formatZonedDateTime(generatedAt)],
   ];
-}
-
-/** Returns the device's offset at `timestamp`, such as "UTC+02:00". */
-function formatUtcOffset(timestamp: number): string {
-  const minutesBehindUtc = new Date(timestamp).getTimezoneOffset();
-  const duration = new Date(Math.abs(minutesBehindUtc) * 60_000).toISOString().slice(11, 16);
-  return `UTC${minutesBehindUtc > 0 ? '−' : '+'}${duration}`;
 }
 
 function buildNameBlock(name: string, caption: string): Block {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CameraService } from '@/lib/services/photo-services';
 
-import { runWithDiskSpaceCheck } from './files';
+import { PHOTO_CAPTURE_BYTES, runWithDiskSpaceCheck } from './files';
 
 export const expoCameraService: CameraService = {
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
@@ -21,7 +21,9 @@ function ExpoCameraPreview({ ref, isFlashOn, onReady, onError }: CameraPreviewPr
     return picture.uri;
   }
 
-  useImperativeHandle(ref, () => ({ takePicture: () => runWithDiskSpaceCheck(takePicture) }));
+  useImperativeHandle(ref, () => ({
+    takePicture: () => runWithDiskSpaceCheck(takePicture, PHOTO_CAPTURE_BYTES),
+  }));
 
   return (
     <CameraView

@@ -27,10 +27,11 @@ async function printPage({ html }) {
   return { uri: PRINT_URI };
 }
 
-function sharePages(pageWidths) {
+function sharePages(pageWidths, signal = new AbortController().signal) {
   return expoExporter.sharePdf(
     'a.pdf',
     pageWidths.map((width) => () => String(width)),
+    signal,
   );
 }
 
@@ -74,6 +75,14 @@ test('keeps a shared file until deleteOldExports', async () => {
   expect(listFileUris()).toEqual([expect.stringMatching(/\/a\.pdf$/)]);
   expoExporter.deleteOldExports();
   expect(listFileUris()).toEqual([]);
+});
+
+test('shares nothing when it is aborted during the last batch', async () => {
+  const controller = new AbortController();
+  const completion = sharePages([100], controller.signal);
+  controller.abort();
+  await completion;
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test('leaves no file when printing fails', async () => {

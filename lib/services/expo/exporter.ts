@@ -20,10 +20,10 @@ const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 export const expoExporter: Exporter = {
   shareCsv: (fileName, text) => shareFile(fileName, new TextEncoder().encode(text), CSV_TYPE),
 
-  async sharePdf(fileName, batches) {
+  async sharePdf(fileName, batches, signal) {
     const printers = batches.map((buildHtml) => async () => printHtml(await buildHtml()));
     const bytes = await runWithDiskSpaceCheck(() => mergePdfDocuments(printers));
-    await shareFile(fileName, bytes, PDF_TYPE);
+    if (!signal.aborted) await shareFile(fileName, bytes, PDF_TYPE);
   },
 
   deleteOldExports() {

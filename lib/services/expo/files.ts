@@ -2,8 +2,10 @@ import { Paths, type Directory, type File } from 'expo-file-system';
 
 import { StorageFullError } from '@/lib/services/storage-full-error';
 
-/** Covers the temporary files of one photo, and leaves room for the database. */
-const MIN_AVAILABLE_BYTES = 30_000_000;
+/** Covers one printed batch, and leaves room for the database. */
+const MIN_AVAILABLE_BYTES = 5_000_000;
+/** A full-size picture and its resized copies. */
+export const PHOTO_CAPTURE_BYTES = 25_000_000;
 
 /**
  * Runs `writeFiles` and rejects with StorageFullError if space is low before it or after it fails.

@@ -58,6 +58,11 @@ test('skips an old position on iOS, and leaves the age check to the module on An
   expect((await runCapture()).fix.latitude).toBe(Platform.OS === 'ios' ? 47 : 10);
 });
 
+test('requests a position again after a transient error', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValueOnce(new Error('kCLErrorLocationUnknown'));
+  expect((await runCapture()).ok).toBe(true);
+});
+
 test('gives noFix when no position arrives', async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
   expect(await runCapture()).toEqual({ ok: false, reason: 'noFix' });

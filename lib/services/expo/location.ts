@@ -25,11 +25,12 @@ export const expoLocationService: LocationService = {
   async getCurrentFix(deadline) {
     const requestedAt = Date.now();
     while (Date.now() < deadline) {
-      const position = await Location.getCurrentPositionAsync(REQUEST_OPTIONS);
-      if (!isStale(position, requestedAt)) return toFix(position);
+      // iOS rejects on a transient error, which is common under a canopy.
+      const position = await Location.getCurrentPositionAsync(REQUEST_OPTIONS).catch(() => null);
+      if (position && !isStale(position, requestedAt)) return toFix(position);
       await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
     }
-    throw new Error(`Received only cached positions before deadline ${deadline}`);
+    throw new Error(`Received no current position before deadline ${deadline}`);
   },
 
   async findRecentFix() {
