@@ -1,7 +1,7 @@
 import { useRef, useState, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { InputBox, type InputBoxProps, type InputHandle } from '@/components/ui/input-box';
+import type { InputHandle } from '@/components/ui/input-box';
 import { Column, layout, Row } from '@/components/ui/layout';
 import { Message } from '@/components/ui/message';
 import { spacing } from '@/constants/theme';
@@ -15,9 +15,9 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { CrossSection, DiameterAxes } from './cross-section';
 import { DiameterErrorMessage } from './diameter-error-message';
+import { DIAMETER_LABELS, DiameterInput } from './diameter-input';
 
 const DIAMETER_NAMES = ['d1Cm', 'd2Cm'] as const;
-const DIAMETER_LABELS = { d1Cm: 'D1', d2Cm: 'D2' };
 const MAX_CROSS_SECTION_SIZE = 144;
 
 interface DiameterFieldsProps {
@@ -46,39 +46,32 @@ export function DiameterFields({
   const secondInputRef = useRef<InputHandle>(null);
   const [focusedName, setFocusedName] = useState<DiameterName | null>(null);
   const { diameters, errors, exceedsRatio } = validation;
+  const isInRow = !crossSection;
   const aspectRatio = diameters ? Number(diameters.d1Cm) / Number(diameters.d2Cm) : 1;
   const crossSectionSize = Math.min(MAX_CROSS_SECTION_SIZE, (windowWidth * 0.37) / fontScale);
-
-  function getInputProps(name: DiameterName) {
-    return {
-      label: DIAMETER_LABELS[name],
-      prefix: DIAMETER_LABELS[name],
-      unit: 'cm',
-      // "142.25" does not fit a narrow box at the full size.
-      variant: texts[name].length * fontScale > 4 ? 'heading' : 'figure',
-      keyboardType: 'decimal-pad',
-      value: texts[name],
-      style: [styles.input, !crossSection && layout.fill],
-      onChangeText: (text: string) => onChangeText(name, text),
-      onFocus: () => setFocusedName(name),
-      onBlur: () => setFocusedName((currentName) => (currentName === name ? null : currentName)),
-    } satisfies InputBoxProps;
-  }
 
   return (
     <Column>
       <Row gap="md">
-        <View style={[styles.inputs, !crossSection && layout.row]}>
-          <InputBox
-            {...getInputProps('d1Cm')}
+        <View style={[styles.inputs, isInRow && layout.row]}>
+          <DiameterInput
             ref={firstInputRef}
             autoFocus={autoFocus}
-            returnKeyType="next"
-            submitBehavior="submit"
-            inputAccessoryViewButtonLabel={t('common.next')}
-            onSubmitEditing={() => secondInputRef.current?.focus()}
+            name="d1Cm"
+            text={texts.d1Cm}
+            isInRow={isInRow}
+            onChangeText={onChangeText}
+            setFocusedName={setFocusedName}
+            onNext={() => secondInputRef.current?.focus()}
           />
-          <InputBox {...getInputProps('d2Cm')} ref={secondInputRef} returnKeyType="done" />
+          <DiameterInput
+            ref={secondInputRef}
+            name="d2Cm"
+            text={texts.d2Cm}
+            isInRow={isInRow}
+            onChangeText={onChangeText}
+            setFocusedName={setFocusedName}
+          />
         </View>
         {crossSection && (
           <CrossSection
@@ -107,5 +100,4 @@ export function DiameterFields({
 
 const styles = StyleSheet.create({
   inputs: { flex: 1, gap: spacing.sm },
-  input: { minHeight: 62 },
 });

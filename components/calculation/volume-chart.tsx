@@ -5,9 +5,8 @@ import { useThemeColors } from '@/components/ui/use-theme';
 import { fontFamilies } from '@/constants/theme';
 import type { StumpCalculation } from '@/lib/calculation/calculate-stump';
 import type { SpeciesGroup } from '@/lib/coefficients/coefficient-table';
-import type { Point } from '@/lib/drawing/geometry';
 import { toPolylinePath } from '@/lib/drawing/svg-path';
-import { buildVolumeCurve, getAxisDiameter } from '@/lib/drawing/volume-curve';
+import { buildVolumeCurve, getAxisDiameter, type VolumePoint } from '@/lib/drawing/volume-curve';
 import { useLayoutSize } from '@/lib/hooks/use-layout-size';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
@@ -46,14 +45,34 @@ interface PlotProps extends VolumeChartProps {
 }
 
 function Plot({ group, calculation, width, axisDiameterCm }: PlotProps) {
-  const { formatDecimal, formatVolume } = useLocalizer();
-  const colors = useThemeColors();
-  const { points, axisVolumeM3 } = buildVolumeCurve(group, axisDiameterCm);
+  const curve = buildVolumeCurve(group, axisDiameterCm);
+  const scale = createScale(width, axisDiameterCm, curve.axisVolumeM3);
+  return (
+    <Svg width={width} height={CHART_HEIGHT}>
+      <Curve points={curve.points} scale={scale} />
+      {calculation && <StumpMarker calculation={calculation} scale={scale} />}
+    </Svg>
+  );
+}
+
+type Scale = ReturnType<typeof createScale>;
+
+function createScale(width: number, axisDiameterCm: number, axisVolumeM3: number) {
   const right = width - PLOT.rightInset;
-  const toX = (diameterCm: number) =>
-    PLOT.left + (diameterCm / axisDiameterCm) * (right - PLOT.left);
-  const toY = (volumeM3: number) =>
-    PLOT.bottom - (volumeM3 / axisVolumeM3) * (PLOT.bottom - PLOT.top);
+  return {
+    right,
+    axisDiameterCm,
+    axisVolumeM3,
+    toX: (diameterCm: number) => PLOT.left + (diameterCm / axisDiameterCm) * (right - PLOT.left),
+    toY: (volumeM3: number) => PLOT.bottom - (volumeM3 / axisVolumeM3) * (PLOT.bottom - PLOT.top),
+  };
+}
+
+/** The curve and the axes, which a keystroke does not redraw. */
+function Curve({ points, scale }: { points: VolumePoint[]; scale: Scale }) {
+  const { right, axisDiameterCm, axisVolumeM3, toX, toY } = scale;
+  const { formatDecimal } = useLocalizer();
+  const colors = useThemeColors();
   const curvePath = toPolylinePath(
     points.map((point) => ({ x: toX(point.diameterCm), y: toY(point.volumeM3) })),
   );
@@ -63,7 +82,7 @@ function Plot({ group, calculation, width, axisDiameterCm }: PlotProps) {
   );
 
   return (
-    <Svg width={width} height={CHART_HEIGHT}>
+    <>
       <Path d={`${curvePath}V${PLOT.bottom}H${PLOT.left}Z`} fill={colors.primaryContainer} />
       <Path
         d={volumeTicks.map((tick) => `M${PLOT.left},${toY(tick)}H${right}`).join('')}
@@ -92,14 +111,7 @@ function Plot({ group, calculation, width, axisDiameterCm }: PlotProps) {
       <AxisLabel x={right} y={PLOT.bottom + 17} textAnchor="end">
         cm
       </AxisLabel>
-      {calculation && (
-        <StumpMarker
-          x={toX(Number(calculation.overBarkDiameterCm))}
-          y={toY(Number(calculation.tableVolume.unroundedVolumeM3))}
-          label={`${formatVolume(calculation.volumeM3, calculation.parameters.volumeDecimalPlaces)} m³`}
-        />
-      )}
-    </Svg>
+    </>
   );
 }
 
@@ -115,8 +127,12 @@ function AxisLabel(textProps: TextProps) {
   );
 }
 
-function StumpMarker({ x, y, label }: Point & { label: string }) {
+function StumpMarker({ calculation, scale }: { calculation: StumpCalculation; scale: Scale }) {
+  const { formatVolume } = useLocalizer();
   const colors = useThemeColors();
+  const x = scale.toX(Number(calculation.overBarkDiameterCm));
+  const y = scale.toY(Number(calculation.tableVolume.unroundedVolumeM3));
+  const label = `${formatVolume(calculation.volumeM3, calculation.parameters.volumeDecimalPlaces)} m³`;
   const labelEndX = Math.max(x - 8, PLOT.left + MARKER_LABEL_WIDTH);
   return (
     <>

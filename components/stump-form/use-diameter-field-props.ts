@@ -1,14 +1,12 @@
-import { useWatch } from 'react-hook-form';
-
 import { validateDiameters, type DiameterName } from '@/lib/calculation/diameter-validation';
 
 import { useStumpForm } from './stump-form-context';
+import { useVisibleValue } from './use-visible-value';
 
 /** Returns the props that bind DiameterFields to the stump form. */
 export function useDiameterFieldProps() {
   const { form, limits, savedStump } = useStumpForm();
-  const [d1Cm, d2Cm] = useWatch({ control: form.control, name: ['d1Cm', 'd2Cm'] });
-  const texts = { d1Cm, d2Cm };
+  const texts = { d1Cm: useVisibleValue('d1Cm'), d2Cm: useVisibleValue('d2Cm') };
   return {
     texts,
     limits,

@@ -1,8 +1,9 @@
-import { Text, type TextProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, typography, type ColorToken, type TextVariant } from '@/constants/theme';
 
-import { useThemeColors } from './use-theme';
+import { createStyleHook } from './use-theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -14,15 +15,18 @@ const DISPLAY_VARIANTS: TextVariant[] = ['title', 'figure', 'heading'];
 
 /** All text in the app. The small variants default to the muted colour. */
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps) {
-  const colors = useThemeColors();
+  const colorStyles = useColorStyles();
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'onSurfaceVariant' : 'onSurface';
   return (
     <Text
       maxFontSizeMultiplier={
         DISPLAY_VARIANTS.includes(variant) ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text
       }
-      style={[typography[variant], { color: colors[color ?? defaultColor] }, style]}
+      style={[variantStyles[variant], colorStyles[color ?? defaultColor], style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const useColorStyles = createStyleHook((colors) => mapValues(colors, (color) => ({ color })));

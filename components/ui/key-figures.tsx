@@ -36,31 +36,27 @@ export function KeyFigures({ figures, variant = 'figure' }: KeyFiguresProps) {
   return (
     <View style={styles.row} onLayout={handleLayout}>
       {figures.map((figure) => (
-        <View
-          key={figure.label}
-          accessible
-          role="group"
-          aria-label={describeFigure(figure)}
-          style={styles.figure}
-        >
-          <Quantity
-            variant={variant}
-            value={figure.value}
-            unit={figure.unit}
-            color={figure.color}
-            style={{ fontSize }}
-          />
-          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
-            {figure.label}
-          </AppText>
-        </View>
+        <LabelledFigure key={figure.label} {...figure} variant={variant} fontSize={fontSize} />
       ))}
     </View>
   );
 }
 
-function describeFigure({ label, value, unit }: KeyFigure): string {
-  return unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`;
+interface LabelledFigureProps extends KeyFigure {
+  variant: KeyFiguresProps['variant'];
+  fontSize: number;
+}
+
+function LabelledFigure({ label, value, unit, color, variant, fontSize }: LabelledFigureProps) {
+  const description = unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`;
+  return (
+    <View accessible role="group" aria-label={description} style={styles.figure}>
+      <Quantity variant={variant} value={value} unit={unit} color={color} style={{ fontSize }} />
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
+        {label}
+      </AppText>
+    </View>
+  );
 }
 
 function fitFontSize(figures: KeyFigure[], maxFontSize: number, availableWidth: number): number {

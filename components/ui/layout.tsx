@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CORNER_RADIUS, spacing } from '@/constants/theme';
@@ -10,12 +11,12 @@ interface StackProps extends ViewProps {
 
 /** Lays its children out vertically. */
 export function Column({ gap = 'sm', style, ...viewProps }: StackProps) {
-  return <View style={[{ gap: spacing[gap] }, style]} {...viewProps} />;
+  return <View style={[columnGaps[gap], style]} {...viewProps} />;
 }
 
 /** Lays its children out horizontally, centred on the cross axis. */
 export function Row({ gap = 'sm', style, ...viewProps }: StackProps) {
-  return <View style={[layout.row, { columnGap: spacing[gap] }, style]} {...viewProps} />;
+  return <View style={[layout.row, rowGaps[gap], style]} {...viewProps} />;
 }
 
 /** Buttons side by side, which wrap when they do not fit. Each needs a style with `flexGrow`. */
@@ -26,6 +27,9 @@ export function ButtonRow(viewProps: ViewProps) {
 export function Divider() {
   return <View style={useSurfaceStyles().divider} />;
 }
+
+const columnGaps = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
+const rowGaps = StyleSheet.create(mapValues(spacing, (columnGap) => ({ columnGap })));
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -7,7 +7,7 @@ const MIN_AXIS_DIAMETER_CM = 100;
 const AXIS_DIAMETER_STEP_CM = 50;
 const FORMULA_SEGMENT_COUNT = 50;
 
-interface VolumePoint {
+export interface VolumePoint {
   diameterCm: number;
   volumeM3: number;
 }
