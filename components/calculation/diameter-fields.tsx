@@ -1,4 +1,4 @@
-import { useRef, useState, type Ref } from 'react';
+import { useDeferredValue, useRef, useState, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { InputHandle } from '@/components/ui/input-box';
@@ -47,7 +47,10 @@ export function DiameterFields({
   const [focusedName, setFocusedName] = useState<DiameterName | null>(null);
   const { diameters, errors, exceedsRatio } = validation;
   const isInRow = !crossSection;
-  const aspectRatio = diameters ? Number(diameters.d1Cm) / Number(diameters.d2Cm) : 1;
+  // Deferred, so that a keystroke updates the figures first and the drawing right after them.
+  const aspectRatio = useDeferredValue(
+    diameters ? Number(diameters.d1Cm) / Number(diameters.d2Cm) : 1,
+  );
   const crossSectionSize = Math.min(MAX_CROSS_SECTION_SIZE, (windowWidth * 0.37) / fontScale);
 
   return (

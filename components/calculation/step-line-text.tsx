@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { createStyleHook } from '@/components/ui/use-theme';
 import type { StepLine } from '@/lib/calculation/calculation-steps';
 
 /**
@@ -10,19 +11,22 @@ import type { StepLine } from '@/lib/calculation/calculation-steps';
  * every line and changes few, so lines are compared by value.
  */
 export const StepLineText = memo(function StepLineText({ line }: { line: StepLine }) {
+  const styles = useStyles();
   return (
     <AppText variant="secondary">
       {line.map((segment, index) =>
         typeof segment === 'string' ? (
           segment
         ) : (
-          <AppText key={index} variant="secondary" color="primary" style={styles.coefficient}>
+          <Text key={index} style={styles.coefficient}>
             {segment.coefficient}
-          </AppText>
+          </Text>
         ),
       )}
     </AppText>
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ coefficient: { fontWeight: '700' } });
+const useStyles = createStyleHook((colors) => ({
+  coefficient: { fontWeight: '700', color: colors.primary },
+}));
