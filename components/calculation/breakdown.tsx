@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -36,6 +37,8 @@ export function Breakdown({
   const localizer = useLocalizer();
   const { t, formatDate, getLabel, getTableName } = localizer;
   const group = getSpeciesGroup(table, speciesGroup);
+  // The keypad covers the legal damage, so a keystroke updates it right after the steps.
+  const deferredCalculation = useDeferredValue(calculation);
   const steps = calculation ? buildCalculationSteps(calculation, currency, localizer) : [];
 
   return (
@@ -50,11 +53,11 @@ export function Breakdown({
         ))}
       </View>
       {!calculation && <AppText>{emptyMessage}</AppText>}
-      {calculation?.legalDamage && (
+      {deferredCalculation?.legalDamage && (
         <LegalDamageCard
-          legalDamage={calculation.legalDamage}
+          legalDamage={deferredCalculation.legalDamage}
           currency={currency}
-          formulas={buildLegalDamageFormulas(calculation, localizer)}
+          formulas={buildLegalDamageFormulas(deferredCalculation, localizer)}
         />
       )}
       <AppText variant="footnote">

@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { customType, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { AMOUNT_DECIMAL_PLACES, MAX_VOLUME_DECIMAL_PLACES } from '@/constants/limits';
-import { roundDecimal, type Decimal } from '@/lib/calculation/decimal';
+import type { Decimal } from '@/lib/calculation/decimal';
 
 function defineScaledDecimal(decimalPlaces: number) {
   return customType<{ data: Decimal; driverData: number | string }>({
@@ -16,7 +16,11 @@ function defineScaledDecimal(decimalPlaces: number) {
       }
       return scaledValue;
     },
-    fromDriver: (scaledValue) => roundDecimal(`${scaledValue}e-${decimalPlaces}`, decimalPlaces),
+    // Stored values are never negative, so inserting the point is enough.
+    fromDriver(scaledValue) {
+      const digits = String(scaledValue).padStart(decimalPlaces + 1, '0');
+      return `${digits.slice(0, -decimalPlaces)}.${digits.slice(-decimalPlaces)}`;
+    },
   });
 }
 
