@@ -75,4 +75,4 @@ export const MIN_TOUCH_TARGET = 48;
 export const TRANSITION_DURATION_MS = 220;
 
 /** Limits on the system text size. Display text starts large, so it grows less. */
-export const MAX_FONT_SCALE = { text: 2, display: 1.4 };
+export const MAX_FONT_SCALE = { text: 2, display: 1.4, fixedArea: 1.25 };

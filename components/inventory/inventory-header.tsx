@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { FixedArea } from '@/components/ui/font-scale';
 import { Divider, layout, Row } from '@/components/ui/layout';
 import { Quantity } from '@/components/ui/quantity';
 import { Touchable } from '@/components/ui/touchable';
@@ -24,27 +25,29 @@ export function InventoryHeader({ detail }: { detail: InventoryDetail }) {
 
   return (
     <View style={layout.pageMargin}>
-      <AppText
-        variant={inventory.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-        role="heading"
-        numberOfLines={2}
-      >
-        {inventory.name}
-      </AppText>
-      <InventorySubtitle inventory={inventory} showsPrice />
-      <Touchable
-        accessibilityHint={t('inventory.speciesTotals')}
-        style={styles.totals}
-        onPress={() => setIsSheetOpen(true)}
-      >
-        <InventoryTotals inventory={inventory} totals={totals} variant="figure" />
-        {legalDamage && (
-          <Row style={layout.spaceBetween}>
-            <AppText variant="secondary">{t('calculation.legalDamage.title')}</AppText>
-            <Quantity value={formatAmount(legalDamage.totalAmount)} unit={inventory.currency} />
-          </Row>
-        )}
-      </Touchable>
+      <FixedArea>
+        <AppText
+          variant={inventory.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+        >
+          {inventory.name}
+        </AppText>
+        <InventorySubtitle inventory={inventory} showsPrice />
+        <Touchable
+          accessibilityHint={t('inventory.speciesTotals')}
+          style={styles.totals}
+          onPress={() => setIsSheetOpen(true)}
+        >
+          <InventoryTotals inventory={inventory} totals={totals} variant="figure" />
+          {legalDamage && (
+            <Row style={layout.spaceBetween}>
+              <AppText variant="secondary">{t('calculation.legalDamage.title')}</AppText>
+              <Quantity value={formatAmount(legalDamage.totalAmount)} unit={inventory.currency} />
+            </Row>
+          )}
+        </Touchable>
+      </FixedArea>
       <Divider />
       {isSheetOpen && <SpeciesTotalsSheet detail={detail} onClose={() => setIsSheetOpen(false)} />}
     </View>

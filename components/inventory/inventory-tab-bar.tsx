@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { FixedArea } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/ui/layout';
 import { ToastOutlet } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
 import { createStyleHook } from '@/components/ui/use-theme';
-import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 const TABS = [
@@ -27,45 +28,46 @@ export function InventoryTabBar({ state, navigation, insets, onAddStump }: Inven
   const styles = useStyles();
 
   return (
-    <View>
-      <ToastOutlet />
-      <Button
-        icon="plus"
-        label={t('inventory.addStump')}
-        style={styles.addButton}
-        onPress={onAddStump}
-      />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ routeName, icon, labelKey }) => {
-          const isSelected = state.routeNames[state.index] === routeName;
-          const color = isSelected ? 'primary' : 'onSurfaceVariant';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-label={t(labelKey)}
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => navigation.navigate(routeName)}
-            >
-              <View
-                style={[layout.centered, styles.indicator, isSelected && styles.selectedIndicator]}
+    <FixedArea>
+      <View>
+        <ToastOutlet />
+        <Button
+          icon="plus"
+          label={t('inventory.addStump')}
+          style={styles.addButton}
+          onPress={onAddStump}
+        />
+        <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+          {TABS.map(({ routeName, icon, labelKey }) => {
+            const isSelected = state.routeNames[state.index] === routeName;
+            const color = isSelected ? 'primary' : 'onSurfaceVariant';
+            return (
+              <Touchable
+                key={routeName}
+                role="tab"
+                aria-label={t(labelKey)}
+                aria-selected={isSelected}
+                style={styles.tab}
+                onPress={() => navigation.navigate(routeName)}
               >
-                <Icon name={icon} color={color} />
-              </View>
-              <AppText
-                variant="footnote"
-                color={color}
-                maxFontSizeMultiplier={MAX_FONT_SCALE.display}
-                style={styles.label}
-              >
-                {t(labelKey)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+                <View
+                  style={[
+                    layout.centered,
+                    styles.indicator,
+                    isSelected && styles.selectedIndicator,
+                  ]}
+                >
+                  <Icon name={icon} color={color} />
+                </View>
+                <AppText variant="footnote" color={color} style={styles.label}>
+                  {t(labelKey)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </FixedArea>
   );
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { layout } from '@/components/ui/layout';
 import { createStyleHook } from '@/components/ui/use-theme';
-import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import type { BaseMap } from '@/lib/geo/base-map';
 import { getScaleBar, MIN_GRID_ZOOM } from '@/lib/geo/grid';
 import { findNearestLocality, type NearestLocality } from '@/lib/geo/nearest-locality';
@@ -37,15 +37,11 @@ export function MapLegend({ baseMap, viewport }: MapLegendProps) {
 
   return (
     <View style={[layout.ignoresTouches, styles.legend]}>
-      <AppText
-        variant="footnote"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
-        style={[styles.distance, { minWidth: scaleBar.length }]}
-      >
+      <AppText variant="footnote" style={[styles.distance, { minWidth: scaleBar.length }]}>
         {formatDistance(scaleBar.distanceM)}
       </AppText>
       <View style={[styles.scaleBar, { width: scaleBar.length }]} />
-      <AppText variant="footnote" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
+      <AppText variant="footnote">
         {joinDetails([`↑ ${t('map.directions.N')}`, locality && describeLocality(locality)])}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FixedArea } from '@/components/ui/font-scale';
 import { Column, useSurfaceStyles } from '@/components/ui/layout';
 import { createStyleHook } from '@/components/ui/use-theme';
 import { spacing } from '@/constants/theme';
@@ -58,14 +59,16 @@ export function MapView(props: MapViewProps) {
   const hasBaseMapFailed = useBaseMap().isError;
   const pinIndex = createPinIndex(props.pins);
   return (
-    <View
-      role="group"
-      aria-label={t('map.label')}
-      style={[styles.map, !hasBaseMapFailed && styles.land]}
-      onLayout={handleLayout}
-    >
-      {size && <MapContent {...props} pinIndex={pinIndex} size={size} />}
-    </View>
+    <FixedArea>
+      <View
+        role="group"
+        aria-label={t('map.label')}
+        style={[styles.map, !hasBaseMapFailed && styles.land]}
+        onLayout={handleLayout}
+      >
+        {size && <MapContent {...props} pinIndex={pinIndex} size={size} />}
+      </View>
+    </FixedArea>
   );
 }
 

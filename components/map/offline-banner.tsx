@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { FixedArea } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { layout, Row } from '@/components/ui/layout';
 import { createStyleHook } from '@/components/ui/use-theme';
-import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useBaseMap } from '@/lib/data/base-map';
 import { useIsConnected } from '@/lib/data/connectivity';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
@@ -17,17 +18,18 @@ export function OfflineBanner() {
   const hasBaseMapFailed = useBaseMap().isError;
   if (isConnected && !hasBaseMapFailed) return null;
 
-  const textProps = { variant: 'footnote', maxFontSizeMultiplier: MAX_FONT_SCALE.display } as const;
   return (
-    <Row gap="md" style={[layout.pageMargin, styles.banner]}>
-      <Icon name="cloud-off" size={16} color="onSurfaceVariant" />
-      <View style={layout.fill}>
-        <AppText {...textProps} color="onSurface" style={styles.title}>
-          {t('map.unavailable')}
-        </AppText>
-        {!hasBaseMapFailed && <AppText {...textProps}>{t('map.builtInOutline')}</AppText>}
-      </View>
-    </Row>
+    <FixedArea>
+      <Row gap="md" style={[layout.pageMargin, styles.banner]}>
+        <Icon name="cloud-off" size={16} color="onSurfaceVariant" />
+        <View style={layout.fill}>
+          <AppText variant="footnote" color="onSurface" style={styles.title}>
+            {t('map.unavailable')}
+          </AppText>
+          {!hasBaseMapFailed && <AppText variant="footnote">{t('map.builtInOutline')}</AppText>}
+        </View>
+      </Row>
+    </FixedArea>
   );
 }
 

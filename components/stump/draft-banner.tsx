@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { useShowDialog } from '@/components/ui/dialog';
+import { FixedArea } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { layout, Row } from '@/components/ui/layout';
 import { useThemeColors } from '@/components/ui/use-theme';
@@ -34,28 +35,30 @@ export function DraftBanner({ inventoryId }: { inventoryId: string }) {
 
   if (!draft) return null;
   return (
-    <Row style={[layout.spaceBetween, styles.banner, { backgroundColor: colors.surfaceVariant }]}>
-      <View style={styles.title}>
-        <DraftLabel draft={draft} />
-      </View>
-      <Row gap="xs" style={styles.actions}>
-        <Button
-          variant="text"
-          isDestructive
-          label={t('common.discard')}
-          style={styles.action}
-          onPress={() => confirmAndDiscard(draft.values.number).catch(showWriteError)}
-        />
-        <Button
-          variant="text"
-          label={t('stump.draft.resume')}
-          style={styles.action}
-          onPress={() =>
-            navigation.navigate('StumpEditor', { inventoryId, stumpId: draft.savedStumpId })
-          }
-        />
+    <FixedArea>
+      <Row style={[layout.spaceBetween, styles.banner, { backgroundColor: colors.surfaceVariant }]}>
+        <View style={styles.title}>
+          <DraftLabel draft={draft} />
+        </View>
+        <Row gap="xs" style={styles.actions}>
+          <Button
+            variant="text"
+            isDestructive
+            label={t('common.discard')}
+            style={styles.action}
+            onPress={() => confirmAndDiscard(draft.values.number).catch(showWriteError)}
+          />
+          <Button
+            variant="text"
+            label={t('stump.draft.resume')}
+            style={styles.action}
+            onPress={() =>
+              navigation.navigate('StumpEditor', { inventoryId, stumpId: draft.savedStumpId })
+            }
+          />
+        </Row>
       </Row>
-    </Row>
+    </FixedArea>
   );
 }
 

@@ -5,7 +5,7 @@ import { spacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
-import { Divider, Row, useSurfaceStyles } from './layout';
+import { Divider, layout, Row, useSurfaceStyles } from './layout';
 import { Touchable, type TouchableProps } from './touchable';
 
 /** A card whose children are separated by hairlines. */
@@ -48,21 +48,21 @@ export function ListItem({ title, titleLineCount, description, children }: ListI
 /** A row that opens another screen or a sheet. */
 export function ListLink({
   onPress,
-  children,
   ...itemProps
 }: ListItemProps & Pick<TouchableProps, 'onPress'>) {
   return (
-    <Touchable onPress={onPress}>
-      <ListItem {...itemProps}>
-        {children}
-        <Icon name="chevron-right" color="onSurfaceVariant" />
-      </ListItem>
+    <Touchable style={[layout.row, styles.link]} onPress={onPress}>
+      <View style={layout.fill}>
+        <ListItem {...itemProps} />
+      </View>
+      <Icon name="chevron-right" color="onSurfaceVariant" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
+  link: { gap: spacing.sm },
   item: { flexWrap: 'wrap', paddingVertical: 10 },
   itemText: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
 });

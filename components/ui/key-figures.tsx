@@ -4,6 +4,7 @@ import { MAX_FONT_SCALE, spacing, typography, type ColorToken } from '@/constant
 import { useLayoutSize } from '@/lib/hooks/use-layout-size';
 
 import { AppText } from './app-text';
+import { useMaxFontScale } from './font-scale';
 import { Quantity } from './quantity';
 
 interface KeyFigure {
@@ -29,7 +30,10 @@ const LABEL_CHARACTER_WIDTH = 9;
 /** Labelled figures side by side. Long values shrink together, then wrap; none is truncated. */
 export function KeyFigures({ figures, variant = 'figure' }: KeyFiguresProps) {
   const [size, handleLayout] = useLayoutSize();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.display);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    useMaxFontScale(MAX_FONT_SCALE.display),
+  );
   const availableWidth = size ? size.width / fontScale : Infinity;
   const fontSize = fitFontSize(figures, typography[variant].fontSize, availableWidth);
 

@@ -7,6 +7,7 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { AppText } from './app-text';
 import { Button, IconButton } from './button';
+import { FixedArea } from './font-scale';
 import { layout } from './layout';
 
 interface ScreenHeaderProps extends PropsWithChildren {
@@ -22,21 +23,23 @@ export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderPro
   const goBack = () => navigation.goBack();
 
   return (
-    <View style={[layout.row, styles.header]}>
-      {exit === 'back' && (
-        <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />
-      )}
-      {exit === 'close' && <IconButton icon="x" label={t('common.close')} onPress={goBack} />}
-      <View style={[layout.fill, exit === 'done' && styles.leadingTitle]}>
-        {title && (
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
+    <FixedArea>
+      <View style={[layout.row, styles.header]}>
+        {exit === 'back' && (
+          <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />
         )}
+        {exit === 'close' && <IconButton icon="x" label={t('common.close')} onPress={goBack} />}
+        <View style={[layout.fill, exit === 'done' && styles.leadingTitle]}>
+          {title && (
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+          )}
+        </View>
+        {children}
+        {exit === 'done' && <Button variant="text" label={t('common.done')} onPress={goBack} />}
       </View>
-      {children}
-      {exit === 'done' && <Button variant="text" label={t('common.done')} onPress={goBack} />}
-    </View>
+    </FixedArea>
   );
 }
 

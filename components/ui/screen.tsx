@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { useLayoutSize } from '@/lib/hooks/use-layout-size';
 
+import { FixedArea } from './font-scale';
 import { Column, layout } from './layout';
 import { ToastOutlet } from './toast';
 import { createStyleHook } from './use-theme';
@@ -34,12 +35,14 @@ export function ScreenFooter({ isDocked = false, children }: ScreenFooterProps) 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[isDocked && styles.dockedFooter, { paddingBottom: insets.bottom }]}>
-      <View>
-        <ToastOutlet />
-        {children && <Column style={styles.footerContent}>{children}</Column>}
+    <FixedArea>
+      <View style={[isDocked && styles.dockedFooter, { paddingBottom: insets.bottom }]}>
+        <View>
+          <ToastOutlet />
+          {children && <Column style={styles.footerContent}>{children}</Column>}
+        </View>
       </View>
-    </View>
+    </FixedArea>
   );
 }
 

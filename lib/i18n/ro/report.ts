@@ -44,7 +44,7 @@ export const report: RomanianMessages['report'] = {
     average:
       '(D1 + D2) ÷ 2. La o cioată măsurată fără coajă, diametrul mediu înmulțit cu factorul de coajă dă diametrul cu coajă.',
     value:
-      'Volum rotunjit × preț × multiplicatorul tipului funcțional × multiplicatorul de calitate. Fără clasă de calitate, acesta este 1.',
+      'Volum rotunjit × preț × multiplicatorul tipului funcțional × multiplicatorul de calitate. Dacă lipsește clasa de calitate, multiplicatorul ei se consideră 1.',
     rounding_one:
       'Fiecare volum se rotunjește la {{count}} zecimală, iar fiecare sumă la 2. Jumătatea se rotunjește în sus. Totalurile sunt sumele rândurilor rotunjite.',
     rounding_few:
