@@ -73,6 +73,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24 };
 export const CORNER_RADIUS = 12;
 export const MIN_TOUCH_TARGET = 48;
 export const TRANSITION_DURATION_MS = 220;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Limits on the system text size. Display text starts large, so it grows less. */
 export const MAX_FONT_SCALE = { text: 2, display: 1.4, fixedArea: 1.25 };

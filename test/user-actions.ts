@@ -14,22 +14,27 @@ export async function flushUpdates() {
   for (let tick = 0; tick < FLUSH_TICK_COUNT; tick += 1) await advanceTime(1);
 }
 
+/** Without `point` the press has no position, like one from a screen reader. */
+function createPressEvent(point = {}) {
+  return { timeStamp: Date.now(), nativeEvent: point };
+}
+
 /** Presses the last match, which is the one in a dialog or a sheet if there are two. */
-export async function pressControl(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+export async function pressControl(role, name, point = {}) {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1), createPressEvent(point));
   await flushUpdates();
 }
 
-export function pressButton(name) {
-  return pressControl('button', name);
+export function pressButton(name, point = {}) {
+  return pressControl('button', name, point);
 }
 
 /** Sends two presses before React renders again. */
 export async function doubleTapButton(name) {
   const button = await screen.findByRole('button', { name });
   act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, createPressEvent());
+    fireEvent.press(button, createPressEvent());
   });
   await flushUpdates();
 }

@@ -10,6 +10,7 @@ import { layout, useSurfaceStyles } from '@/components/ui/layout';
 import { QueryScreen } from '@/components/ui/query-content';
 import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useOtherPins } from '@/lib/data/stumps';
 import type { MapPin } from '@/lib/geo/clustering';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
@@ -32,10 +33,12 @@ function LocationPicker({ otherPins }: { otherPins: MapPin[] }) {
   const { form } = useStumpForm();
   const [stump] = useState(() => form.getValues());
   const [pickedLocation, setPickedLocation] = useState<StumpLocation | null>(null);
+  const releaseGuard = useDiscardGuard(pickedLocation !== null);
   const location = pickedLocation ?? stump.location;
 
   function confirmLocation() {
     form.setValue('location', pickedLocation, { shouldDirty: true });
+    releaseGuard();
     navigation.popTo('StumpForm');
   }
 

@@ -11,6 +11,7 @@ import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useLiveFix, type LocationCapture } from '@/lib/data/location';
 import { joinDetails } from '@/lib/i18n/text';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
+import { isInaccurateFix } from '@/lib/model/stump';
 import { useAppNavigation } from '@/lib/navigation/routes';
 
 import { useStumpForm } from './stump-form-context';
@@ -26,7 +27,7 @@ export function LocationField({ capture }: { capture: LocationCapture }) {
     flexGrow: 1,
     flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
   };
-  const isInaccurate = (location?.accuracyM ?? 0) > MAX_GOOD_ACCURACY_M;
+  const isInaccurate = location !== null && isInaccurateFix(location);
 
   function removeLocation() {
     capture.cancel();

@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Animated, Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useThemeColors } from './use-theme';
 
 const FADE_DURATION_MS = 150;
@@ -16,6 +17,7 @@ interface OverlayProps extends PropsWithChildren {
  */
 export function Overlay({ label, onDismiss, children }: OverlayProps) {
   const colors = useThemeColors();
+  const handleScrimPress = useDoubleTapGuard(onDismiss);
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -38,7 +40,12 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
       onRequestClose={onDismiss}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { opacity, backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={handleScrimPress}
+        />
         {children}
       </Animated.View>
     </Modal>

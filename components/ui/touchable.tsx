@@ -9,12 +9,15 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 
+import { useDoubleTapGuard } from './use-double-tap-guard';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role, a minimum target size and pressed feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+  const handlePress = useDoubleTapGuard(onPress);
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
@@ -25,6 +28,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
         pressed && styles.dimmed,
         pressed && !isMotionReduced && styles.scaled,
       ]}
+      onPress={handlePress}
       {...pressableProps}
     />
   );

@@ -34,8 +34,8 @@ export interface LocationCapture {
   start: () => void;
   /** Clears the failure and ignores the result of the capture in progress. */
   cancel: () => void;
-  /** Waits for the latest capture to end. Resolves with whether it delivered a fix. */
-  waitForFix: () => Promise<boolean>;
+  /** Waits for the latest capture to end. Resolves with null if it delivered no fix. */
+  waitForFix: () => Promise<LocationFix | null>;
 }
 
 export function useLocationCapture(onFix: (fix: LocationFix) => void): LocationCapture {
@@ -43,24 +43,23 @@ export function useLocationCapture(onFix: (fix: LocationFix) => void): LocationC
   const [status, setStatus] = useState<'idle' | 'capturing' | CaptureFailure>('idle');
   const [hasCaptured, setHasCaptured] = useState(false);
   const cancelRef = useRef<(() => void) | null>(null);
-  const completionRef = useRef<Promise<boolean> | null>(null);
+  const completionRef = useRef<Promise<LocationFix | null> | null>(null);
 
   useEffect(() => () => cancelRef.current?.(), []);
 
-  async function runCapture(): Promise<boolean> {
+  async function runCapture(): Promise<LocationFix | null> {
     cancelRef.current?.();
     const cancellation = new Promise<null>((resolve) => {
       cancelRef.current = () => resolve(null);
     });
     setStatus('capturing');
     const result = await Promise.race([cancellation, captureFix(location)]);
-    if (result === null) return false;
+    if (result === null) return null;
     setStatus(result.ok ? 'idle' : result.reason);
-    if (result.ok) {
-      setHasCaptured(true);
-      onFix(result.fix);
-    }
-    return result.ok;
+    if (!result.ok) return null;
+    setHasCaptured(true);
+    onFix(result.fix);
+    return result.fix;
   }
 
   return {
@@ -74,6 +73,6 @@ export function useLocationCapture(onFix: (fix: LocationFix) => void): LocationC
       cancelRef.current?.();
       setStatus('idle');
     },
-    waitForFix: async () => (await completionRef.current) ?? false,
+    waitForFix: () => Promise.resolve(completionRef.current),
   };
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { StumpDraft } from '@/lib/forms/stump-form';
 import type { PhotoPaths } from '@/lib/model/photo';
@@ -41,6 +41,14 @@ export function createDraftRepo({ runQuery, runTransaction }: Database): DraftRe
 
 export function deleteDraftRow(orm: Orm, inventoryId: string) {
   return orm.delete(stumpDrafts).where(eq(stumpDrafts.inventoryId, inventoryId));
+}
+
+/** Keeps an older caption in a draft from replacing the one that is being stored for `photoId`. */
+export async function removeDraftCaption(orm: Orm, photoId: string): Promise<void> {
+  const jsonPath = `$.photoChanges.captionsByPhotoId."${photoId}"`;
+  await orm
+    .update(stumpDrafts)
+    .set({ values: sql`json_remove(${stumpDrafts.values}, ${jsonPath})` });
 }
 
 /** A photo that has been saved since `previousDraft` was written does not count as dropped. */

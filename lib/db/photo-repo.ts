@@ -4,6 +4,7 @@ import type { InventoryPhoto, Photo, PhotoPaths } from '@/lib/model/photo';
 import type { PhotoChanges } from '@/lib/model/photo-changes';
 
 import type { Database, Orm } from './database';
+import { removeDraftCaption } from './draft-repo';
 import { photoPathSelection, selectReferencedPhotos } from './photo-references';
 import { photos, stumps } from './schema';
 
@@ -49,7 +50,10 @@ export function createPhotoRepo({ runQuery, runTransaction }: Database): PhotoRe
     listReferencedPhotos: () => runQuery((orm) => selectReferencedPhotos(orm)),
 
     updateCaption: (photoId, caption) =>
-      runTransaction((orm) => writeCaption(orm, photoId, caption)),
+      runTransaction(async (orm) => {
+        await writeCaption(orm, photoId, caption);
+        await removeDraftCaption(orm, photoId);
+      }),
 
     deletePhoto: (photoId) => runTransaction((orm) => deletePhotoRows(orm, [photoId])),
   };

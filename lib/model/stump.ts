@@ -1,3 +1,4 @@
+import { MAX_GOOD_ACCURACY_M } from '@/constants/limits';
 import type { StumpFigures, StumpMeasurement } from '@/lib/calculation/calculate-stump';
 
 /** WGS 84 degrees. */
@@ -9,6 +10,10 @@ export interface Coordinates {
 export interface LocationFix extends Coordinates {
   /** Null when the position was set on the map or the receiver reported no accuracy. */
   accuracyM: number | null;
+}
+
+export function isInaccurateFix({ accuracyM }: LocationFix): boolean {
+  return accuracyM !== null && accuracyM > MAX_GOOD_ACCURACY_M;
 }
 
 export interface StumpLocation extends LocationFix {

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/theme';
+
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Operates the dev entry by role and label, as a user does. */
@@ -16,7 +18,11 @@ export function createAppDriver(page: Page) {
       await page.goto(`/?${queryString}`);
       await page.getByRole('button').first().waitFor();
     },
-    pressControl: (name: string | RegExp, role?: Role) => getControl(name, role).click(),
+    pressControl: async (name: string | RegExp, role?: Role) => {
+      await getControl(name, role).click();
+      // The app would ignore an immediate press at the same point, as part of a double tap.
+      await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    },
     enterText: (label: string, text: string) => getControl(label, 'textbox').fill(text),
   };
 }

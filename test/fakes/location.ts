@@ -17,7 +17,7 @@ export function createFakeLocation() {
     deferNextFix() {
       let resolveFix;
       location.getCurrentFix.mockReturnValueOnce(new Promise((resolve) => (resolveFix = resolve)));
-      return () => resolveFix(FIX);
+      return (fix = FIX) => resolveFix(fix);
     },
   };
   return location;

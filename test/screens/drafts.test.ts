@@ -8,6 +8,7 @@ import {
   enterDiameters,
   enterText,
   pressButton,
+  pressTab,
   takePhotos,
 } from '@/test/user-actions';
 
@@ -125,6 +126,28 @@ test('a draft is written at once when the app enters the background', async () =
   expect(countDrafts(device)).toBe(0);
   await changeAppState('background');
   expect(countDrafts(device)).toBe(1);
+});
+
+test("a caption saved in the gallery replaces the draft's older one", async () => {
+  async function saveCaption(caption) {
+    await pressButton('Caption');
+    await enterText('Caption', caption);
+    await pressButton('Save');
+  }
+  const { device } = await openInventory({ stumps: [{}], photosPerStump: 1 });
+  await pressButton(/40 \/ 44/);
+  await pressButton('Photo 1');
+  await saveCaption('Older');
+  await relaunchApp(device);
+  await pressButton(/^Parcel 12A/);
+  await pressTab('Gallery');
+  await pressButton('Stump 1, photo 1');
+  await saveCaption('Newer');
+
+  await pressButton('Go to stump');
+  await pressButton('Save');
+
+  expect(device.database.selectRows('select caption from photos')).toEqual([['Newer']]);
 });
 
 describe('the draft of a saved stump', () => {

@@ -30,8 +30,8 @@ async function startPendingCapture(options = {}) {
   const resolveFix = seeded.device.location.deferNextFix();
   await enterDiameters('40', '44');
   await pressButton('Capture');
-  async function deliverFix() {
-    resolveFix();
+  async function deliverFix(fix = FIX) {
+    resolveFix(fix);
     await flushUpdates();
   }
   return { ...seeded, deliverFix };
@@ -144,15 +144,31 @@ describe('capture', () => {
     expect(await listLocations(seeded)).toEqual([{ ...FIX, source: 'gps' }]);
   });
 
-  test('keeps the previous location when the fix arrives before that choice', async () => {
+  test('ignores a fix that arrives after Save with previous location', async () => {
     const seeded = await openLocatedStump();
     const resolveFix = seeded.device.location.deferNextFix();
     await pressButton('Capture');
     await pressButton('Save');
+    await pressButton('Save with previous location');
     resolveFix();
     await flushUpdates();
-    await pressButton('Save with previous location');
     expect(await listLocations(seeded)).toEqual([OTHER_LOCATION]);
+  });
+
+  test('saves with a fix that arrives before the user has chosen', async () => {
+    const seeded = await startPendingCapture();
+    await pressButton('Save');
+    await seeded.deliverFix();
+    expect(await listLocations(seeded)).toEqual([{ ...FIX, source: 'gps' }]);
+  });
+
+  test('shows the warning and does not save when the awaited fix is inaccurate', async () => {
+    const seeded = await startPendingCapture();
+    await pressButton('Save');
+    await pressButton('Wait for position');
+    await seeded.deliverFix({ ...FIX, accuracyM: 48 });
+    expect(screen.getByText(/Accuracy is worse than 30 m/)).toBeOnTheScreen();
+    expect(await listLocations(seeded)).toEqual([]);
   });
 
   test('does not save when the wait is cancelled', async () => {

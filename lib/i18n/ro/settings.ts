@@ -47,7 +47,7 @@ export const coefficients: RomanianMessages['coefficients'] = {
   listNote:
     'O inventariere își păstrează tabelul cu care a fost creată, așa că toate versiunile rămân în telefon.',
   versionAndDate: '{{version}} · în vigoare din {{date}}',
-  inventoryCount_one: 'Folosit de o inventariere',
+  inventoryCount_one: 'Folosit de {{count, number}} inventariere',
   inventoryCount_few: 'Folosit de {{count, number}} inventarieri',
   inventoryCount_other: 'Folosit de {{count, number}} de inventarieri',
   active: 'Folosit la inventarierile noi',
