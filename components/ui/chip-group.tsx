@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { CORNER_RADIUS, spacing } from '@/constants/theme';
+import { CORNER_RADIUS, spacing, typography } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { layout } from './layout';
@@ -12,11 +12,15 @@ import { createStyleHook } from './use-theme';
 const CHARACTER_WIDTH = 6.8;
 const WORD_ALLOWANCE = 12;
 const CHIP_PADDING = 5;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const COMPACT_FONT_SIZE = 14;
 
 /** A single choice from a short set. Labels wrap first; chips wrap only if a word would break. */
 export function ChipGroup<Value>({ label, options, value, onChange }: OptionPickerProps<Value>) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isCompact = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
+  const textScale = fontScale * (isCompact ? COMPACT_FONT_SIZE / typography.option.fontSize : 1);
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -25,7 +29,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: OptionPick
         const longestWordLength = Math.max(...option.label.split(' ').map((word) => word.length));
         const wordWidth = longestWordLength * CHARACTER_WIDTH + WORD_ALLOWANCE;
         const width = {
-          flexBasis: wordWidth * fontScale + 2 * (CHIP_PADDING + 1),
+          flexBasis: wordWidth * textScale + 2 * (CHIP_PADDING + 1),
           flexGrow: option.label.length - longestWordLength + 1,
         };
         return (
@@ -39,7 +43,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: OptionPick
             <AppText
               variant="option"
               color={isSelected ? 'onPrimary' : 'onSurface'}
-              style={layout.centeredText}
+              style={[layout.centeredText, isCompact && styles.compactLabel]}
             >
               {option.label}
             </AppText>
@@ -61,5 +65,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  compactLabel: { fontSize: COMPACT_FONT_SIZE, lineHeight: 18 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
