@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -37,8 +36,6 @@ export function Breakdown({
   const localizer = useLocalizer();
   const { t, formatDate, getLabel, getTableName } = localizer;
   const group = getSpeciesGroup(table, speciesGroup);
-  // The keypad covers the legal damage, so a keystroke updates it right after the steps.
-  const deferredCalculation = useDeferredValue(calculation);
   const steps = calculation ? buildCalculationSteps(calculation, currency, localizer) : [];
 
   return (
@@ -53,11 +50,11 @@ export function Breakdown({
         ))}
       </View>
       {!calculation && <AppText>{emptyMessage}</AppText>}
-      {deferredCalculation?.legalDamage && (
+      {calculation?.legalDamage && (
         <LegalDamageCard
-          legalDamage={deferredCalculation.legalDamage}
+          legalDamage={calculation.legalDamage}
           currency={currency}
-          formulas={buildLegalDamageFormulas(deferredCalculation, localizer)}
+          formulas={buildLegalDamageFormulas(calculation, localizer)}
         />
       )}
       <AppText variant="footnote">

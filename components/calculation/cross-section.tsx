@@ -1,14 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import Svg, { Path, Text } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useThemeColors } from '@/components/ui/use-theme';
-import { fontFamilies } from '@/constants/theme';
-import type { DiameterName } from '@/lib/calculation/diameter-validation';
-import {
-  buildCrossSection,
-  CROSS_SECTION_VIEW_BOX,
-  getCrossSectionRadii,
-} from '@/lib/drawing/cross-section';
+import { buildCrossSection, CROSS_SECTION_VIEW_BOX } from '@/lib/drawing/cross-section';
 
 /** Below this size, in points, the drawing has fewer rings and a thinner bark. */
 const THUMBNAIL_SIZE_THRESHOLD = 60;
@@ -50,60 +44,5 @@ export function CrossSection({
       />
       {children}
     </Svg>
-  );
-}
-
-interface DiameterAxesProps {
-  aspectRatio: number;
-  focusedName: DiameterName | null;
-}
-
-/** The two labelled diameters, as children of a CrossSection. */
-export function DiameterAxes({ aspectRatio, focusedName }: DiameterAxesProps) {
-  const { radiusX, radiusY } = getCrossSectionRadii(aspectRatio);
-  return (
-    <>
-      <DiameterAxis
-        label="D1"
-        path={`M${-radiusX},0H${radiusX}`}
-        labelX={5 - radiusX}
-        labelY={-3.5}
-        isFocused={focusedName === 'd1Cm'}
-      />
-      <DiameterAxis
-        label="D2"
-        path={`M0,${-radiusY}V${radiusY}`}
-        labelX={3.5}
-        labelY={radiusY * 0.6}
-        isFocused={focusedName === 'd2Cm'}
-      />
-    </>
-  );
-}
-
-interface DiameterAxisProps {
-  label: string;
-  path: string;
-  labelX: number;
-  labelY: number;
-  isFocused: boolean;
-}
-
-function DiameterAxis({ label, path, labelX, labelY, isFocused }: DiameterAxisProps) {
-  const colors = useThemeColors();
-  const color = isFocused ? colors.primary : colors.onSurfaceVariant;
-  return (
-    <>
-      <Path d={path} stroke={color} strokeWidth={isFocused ? 2 : 0.8} />
-      <Text
-        x={labelX}
-        y={labelY}
-        fill={color}
-        fontFamily={fontFamilies.serifSemiBold}
-        fontSize={10}
-      >
-        {label}
-      </Text>
-    </>
   );
 }

@@ -1,5 +1,5 @@
-import { useDeferredValue, useRef, useState, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { InputHandle } from '@/components/ui/input-box';
 import { Column, layout, Row } from '@/components/ui/layout';
@@ -13,12 +13,11 @@ import type {
 } from '@/lib/calculation/diameter-validation';
 import { useLocalizer } from '@/lib/i18n/use-localizer';
 
-import { CrossSection, DiameterAxes } from './cross-section';
 import { DiameterErrorMessage } from './diameter-error-message';
 import { DIAMETER_LABELS, DiameterInput } from './diameter-input';
+import { LiveCrossSection } from './live-cross-section';
 
 const DIAMETER_NAMES = ['d1Cm', 'd2Cm'] as const;
-const MAX_CROSS_SECTION_SIZE = 144;
 
 interface DiameterFieldsProps {
   texts: DiameterTexts;
@@ -42,16 +41,10 @@ export function DiameterFields({
   firstInputRef,
 }: DiameterFieldsProps) {
   const { t } = useLocalizer();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
   const secondInputRef = useRef<InputHandle>(null);
   const [focusedName, setFocusedName] = useState<DiameterName | null>(null);
   const { diameters, errors, exceedsRatio } = validation;
   const isInRow = !crossSection;
-  // Deferred, so that a keystroke updates the figures first and the drawing right after them.
-  const aspectRatio = useDeferredValue(
-    diameters ? Number(diameters.d1Cm) / Number(diameters.d2Cm) : 1,
-  );
-  const crossSectionSize = Math.min(MAX_CROSS_SECTION_SIZE, (windowWidth * 0.37) / fontScale);
 
   return (
     <Column>
@@ -77,13 +70,11 @@ export function DiameterFields({
           />
         </View>
         {crossSection && (
-          <CrossSection
-            size={crossSectionSize}
-            aspectRatio={aspectRatio}
+          <LiveCrossSection
+            diameters={diameters}
             overBark={crossSection.overBark}
-          >
-            <DiameterAxes aspectRatio={aspectRatio} focusedName={focusedName} />
-          </CrossSection>
+            focusedName={focusedName}
+          />
         )}
       </Row>
       {DIAMETER_NAMES.map((name) => (
