@@ -4,7 +4,7 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 import { buildCsv } from '@/lib/report/csv';
 import { buildExportFileName } from '@/lib/report/file-name';
 import { buildHtmlBatches, type HtmlBatch } from '@/lib/report/html/batches';
-import { applyExportOptions, type ExportOptions, type Report } from '@/lib/report/report';
+import type { ExportOptions, Report } from '@/lib/report/report';
 import { useServices } from '@/lib/services/services-context';
 
 import { loadExportOptions } from './export-options';
@@ -36,7 +36,7 @@ interface InventoryExport {
   /** Null while no export is running. */
   progress: ExportProgress | null;
   startExport: (options: ExportOptions) => Promise<void>;
-  /** Stops the running export after its current batch. */
+  /** Stops a running PDF export after its current batch. */
   cancelExport: () => void;
 }
 
@@ -48,11 +48,16 @@ export function useInventoryExport(inventoryId: string, onCancelled: () => void)
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
-  async function loadReport(): Promise<Report> {
+  /** Leaves out what the options exclude, so that no renderer can print it. */
+  async function loadReport({
+    includesCoordinates,
+    includesPhotos,
+  }: ExportOptions): Promise<Report> {
+    const stumps = await stumpRepo.listStumps(inventoryId);
     return {
       ...(await inventoryRepo.getInventoryDetail(inventoryId)),
-      stumps: await stumpRepo.listStumps(inventoryId),
-      photos: await photoRepo.listInventoryPhotos(inventoryId),
+      stumps: includesCoordinates ? stumps : stumps.map((stump) => ({ ...stump, location: null })),
+      photos: includesPhotos ? await photoRepo.listInventoryPhotos(inventoryId) : [],
       inspectorName: (await settingsRepo.getSettings()).inspectorName,
       generatedAt: Date.now(),
     };
@@ -67,7 +72,7 @@ export function useInventoryExport(inventoryId: string, onCancelled: () => void)
   }
 
   async function shareReport(options: ExportOptions, signal: AbortSignal): Promise<void> {
-    const report = applyExportOptions(await loadReport(), options);
+    const report = await loadReport(options);
     const fileName = buildExportFileName(report.inventory, options.format);
     if (options.format === 'csv') return exporter.shareCsv(fileName, buildCsv(report, localizer));
     const batches = buildHtmlBatches(report, localizer, photoStorage.readPrintCopy);

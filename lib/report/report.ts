@@ -27,14 +27,3 @@ export interface Report extends InventoryDetail {
 }
 
 export type ReportPhoto = Pick<InventoryPhoto, 'filePath' | 'stumpNumber' | 'takenAt' | 'caption'>;
-
-/** Removes what `options` exclude, so that no renderer can print it. */
-export function applyExportOptions(report: Report, options: ExportOptions): Report {
-  return {
-    ...report,
-    stumps: options.includesCoordinates
-      ? report.stumps
-      : report.stumps.map((stump) => ({ ...stump, location: null })),
-    photos: options.includesPhotos ? report.photos : [],
-  };
-}

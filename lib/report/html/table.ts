@@ -46,10 +46,10 @@ export function buildTableSection<Row>(options: TableOptions<Row>): Section {
     ({ label, unit, isText, widthPercent }) =>
       markup`<th${isText && TEXT_CLASS} style="width:${widthPercent.toFixed(2)}%">${label}${unit && markup`<small>${unit}</small>`}</th>`,
   );
-  const blocks = rows.map((row, index) => {
+  const blocks = rows.map((_row, index) => {
     const isTotal = endsWithTotal && index === rows.length - 1;
     const cells = columns.map(
-      ({ isText, getCell }) => markup`<td${isText && TEXT_CLASS}>${getCell(row)}</td>`,
+      ({ isText, cellTexts }) => markup`<td${isText && TEXT_CLASS}>${cellTexts[index]}</td>`,
     );
     return {
       height: rowHeight,
@@ -65,20 +65,20 @@ export function buildTableSection<Row>(options: TableOptions<Row>): Section {
 
 function measureColumns<Row>(columns: Column<Row>[], rows: Row[]) {
   const contents = columns.map((column) => {
-    const cells = uniq(rows.map(column.getCell));
+    const cellTexts = rows.map(column.getCell);
     const headerWords = [...column.label.split(' '), column.unit ?? ''];
     const textWidth = Math.max(
-      ...cells.map((cell) => estimateTextWidth(cell, CELL_TEXT)),
+      ...uniq(cellTexts).map((cell) => estimateTextWidth(cell, CELL_TEXT)),
       ...headerWords.map((word) => estimateTextWidth(word, COLUMN_HEADER_TEXT)),
     );
-    return { ...column, cells, naturalWidth: textWidth + CELL_SPACING };
+    return { ...column, cellTexts, naturalWidth: textWidth + CELL_SPACING };
   });
   const shares = getWidthShares(contents);
 
-  return contents.map(({ cells, naturalWidth, ...column }, index) => {
+  return contents.map(({ naturalWidth, ...column }, index) => {
     const share = shares[index] ?? 0;
     const innerWidth = share * CONTENT_WIDTH - 2 * CELL_PADDING_X;
-    const wrappedCells = naturalWidth > share * CONTENT_WIDTH ? cells : [];
+    const wrappedCells = naturalWidth > share * CONTENT_WIDTH ? uniq(column.cellTexts) : [];
     const cellHeights = wrappedCells.map((cell) => estimateTextHeight(cell, innerWidth, CELL_TEXT));
     const unitHeight = column.unit ? COLUMN_HEADER_TEXT.lineHeight : 0;
     return {

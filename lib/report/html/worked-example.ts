@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { calculateStump, type StumpCalculation } from '@/lib/calculation/calculate-stump';
 import {
   buildCalculationSteps,
@@ -74,10 +76,7 @@ function buildLegalDamageSteps(
 
 function buildStepBlock({ title, lines, result, unit }: Step): Block {
   const resultText = `${result} ${unit}`;
-  const linesHeight = lines.reduce(
-    (height, line) => height + estimateCellHeight(toPlainText(line), 'lines'),
-    0,
-  );
+  const linesHeight = sumBy(lines, (line) => estimateCellHeight(toPlainText(line), 'lines'));
   const cellHeights = [
     estimateCellHeight(title, 'title'),
     linesHeight,

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
@@ -28,7 +29,7 @@ export const expoLocationService: LocationService = {
       // iOS rejects on a transient error, which is common under a canopy.
       const position = await Location.getCurrentPositionAsync(REQUEST_OPTIONS).catch(() => null);
       if (position && !isStale(position, requestedAt)) return toFix(position);
-      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+      await delay(RETRY_DELAY_MS);
     }
     throw new Error(`Received no current position before deadline ${deadline}`);
   },
