@@ -11,6 +11,7 @@ import { DialogProvider } from '@/components/ui/dialog';
 import { ToastProvider } from '@/components/ui/toast';
 import { ThemeNameContext } from '@/components/ui/use-theme';
 import { createQueryClient } from '@/lib/data/query-client';
+import { LocalizerProvider } from '@/lib/i18n/use-localizer';
 import type { AppServices } from '@/lib/services/app-services';
 import { ServicesContext } from '@/lib/services/services-context';
 
@@ -30,15 +31,17 @@ export function App({ services }: { services: AppServices }) {
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
                 <StatusBar style="auto" />
-                <Startup>
-                  <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                    <ToastProvider>
-                      <DialogProvider>
-                        <RootStack />
-                      </DialogProvider>
-                    </ToastProvider>
-                  </ErrorBoundary>
-                </Startup>
+                <LocalizerProvider>
+                  <Startup>
+                    <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                      <ToastProvider>
+                        <DialogProvider>
+                          <RootStack />
+                        </DialogProvider>
+                      </ToastProvider>
+                    </ErrorBoundary>
+                  </Startup>
+                </LocalizerProvider>
               </QueryClientProvider>
             </ServicesContext>
           </ThemeNameContext>

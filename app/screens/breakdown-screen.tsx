@@ -33,7 +33,7 @@ function LiveBreakdown() {
   const { form, inventory } = useStumpForm();
   const speciesGroup = useWatch({ control: form.control, name: 'speciesGroup' });
   const diameterFieldProps = useDiameterFieldProps();
-  const calculation = useLiveCalculation();
+  const calculation = useLiveCalculation(diameterFieldProps.validation.diameters);
   return (
     <>
       <DiameterFields {...diameterFieldProps} />

@@ -16,6 +16,8 @@ import { LegalDamageCard } from './legal-damage-card';
 import { StepLineText } from './step-line-text';
 import { VolumeChart } from './volume-chart';
 
+const BADGE_SIZE = 24;
+
 interface BreakdownProps {
   table: CoefficientTable;
   speciesGroup: string;
@@ -70,44 +72,44 @@ export function Breakdown({
 function StepRow({ step, stepNumber }: { step: CalculationStep; stepNumber: number }) {
   const styles = useStyles();
   return (
-    <Row accessible style={styles.step}>
+    <View accessible style={styles.step}>
       <View style={[layout.centered, styles.badge]}>
         <AppText variant="row" color="primary" allowFontScaling={false} style={styles.badgeText}>
           {stepNumber}
         </AppText>
       </View>
-      <View style={layout.fill}>
-        <Row style={layout.spaceBetween}>
-          <AppText variant="row" style={styles.title}>
-            {step.title}
-          </AppText>
-          <Quantity
-            variant="heading"
-            value={step.result}
-            unit={step.unit}
-            color={step.id === 'value' ? 'primary' : 'onSurface'}
-          />
-        </Row>
-        {step.lines.map((line, index) => (
-          <StepLineText key={index} line={line} />
-        ))}
-      </View>
-    </Row>
+      <Row style={layout.spaceBetween}>
+        <AppText variant="row" style={styles.title}>
+          {step.title}
+        </AppText>
+        <Quantity
+          variant="heading"
+          value={step.result}
+          unit={step.unit}
+          color={step.id === 'value' ? 'primary' : 'onSurface'}
+        />
+      </Row>
+      {step.lines.map((line, index) => (
+        <StepLineText key={index} line={line} />
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   step: {
-    alignItems: 'flex-start',
+    paddingLeft: BADGE_SIZE + spacing.sm,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
   badge: {
-    width: 24,
-    height: 24,
-    marginTop: 2,
-    borderRadius: 12,
+    position: 'absolute',
+    top: spacing.sm + 2,
+    left: 0,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: BADGE_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.primary,
   },

@@ -8,6 +8,7 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 import { useAppNavigation } from '@/lib/navigation/routes';
 
 import { useStumpForm } from './stump-form-context';
+import { useDiameterFieldProps } from './use-diameter-field-props';
 import { useLiveCalculation } from './use-live-calculation';
 
 interface ResultBarProps {
@@ -21,7 +22,8 @@ export function ResultBar({ isSaving, onSave, onSaveAndNext }: ResultBarProps) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const { inventory, savedStump } = useStumpForm();
-  const calculation = useLiveCalculation();
+  const { diameters } = useDiameterFieldProps().validation;
+  const calculation = useLiveCalculation(diameters);
   const isInvalid = calculation === null;
 
   return (
