@@ -81,16 +81,23 @@ export function createLimitsDataset(random: RandomGenerator): DatasetInventory[]
   ];
 }
 
-/** 200 inventories, of which the first two have 5,000 and 100 stumps. */
+/** 200 inventories, of which the first two have 5,000 and 100 stumps. A stump has 0 to 3 photos. */
 export function createBenchmarkDataset(random: RandomGenerator): DatasetInventory[] {
+  function createStumpsWithPhotos(stumpCount: number) {
+    return createRandomStumps(random, stumpCount).map((stump) => ({
+      ...stump,
+      photoCaptions: Array<null>(Math.floor(random(0, 4))).fill(null),
+    }));
+  }
+
   const otherInventories = Array.from({ length: 198 }, (_, index) => ({
     name: `Parcel ${index + 1}`,
     date: '2026-06-01',
-    stumps: createRandomStumps(random, 5),
+    stumps: createStumpsWithPhotos(5),
   }));
   return [
     ...otherInventories,
-    { name: 'Small', stumps: createRandomStumps(random, 100) },
-    { name: 'Large', stumps: createRandomStumps(random, 5000) },
+    { name: 'Small', stumps: createStumpsWithPhotos(100) },
+    { name: 'Large', stumps: createStumpsWithPhotos(5000) },
   ];
 }

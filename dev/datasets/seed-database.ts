@@ -1,7 +1,7 @@
 import { bundledTable } from '@/lib/coefficients/bundled-table';
 import { openRepositories } from '@/lib/db/repositories';
 import type { SqlConnection } from '@/lib/db/sql-connection';
-import { createPhotoPaths, type Photo } from '@/lib/model/photo';
+import { createPhotoPaths, type Photo, type PhotoPaths } from '@/lib/model/photo';
 import { NO_PHOTO_CHANGES } from '@/lib/model/photo-changes';
 import type { PhotoStorage } from '@/lib/services/photo-services';
 import { randomUUID } from 'expo-crypto';
@@ -31,6 +31,9 @@ const DEFAULT_INVENTORY_FIELDS = {
   coefficientTableVersion: bundledTable.version,
 };
 const FIRST_PHOTO_TIME = new Date(`${DEFAULT_INVENTORY_FIELDS.date}T09:30`).getTime();
+const MISSING_PHOTO_SIZE = { width: 1500, height: 2000 };
+
+type ImageWriter = (seed: number, paths: PhotoPaths) => Promise<Pick<Photo, 'width' | 'height'>>;
 
 /** Writes the scenario's dataset through the app's repositories, unless there are inventories. */
 export async function seedDatabase(
@@ -45,6 +48,12 @@ export async function seedDatabase(
   ]);
   if ((await inventoryRepo.listInventories()).length > 0) return;
 
+  // The benchmark's photos have no files, because drawing thousands of images would take too long.
+  const writeImage: ImageWriter = (imageSeed, paths) =>
+    data === 'benchmark'
+      ? Promise.resolve(MISSING_PHOTO_SIZE)
+      : photoStorage.savePhoto(drawStumpImage(imageSeed), paths);
+
   // Durable commits would take minutes for thousands of stumps.
   await connection.executeScript('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
   for (const { stumps, ...fields } of DATASET_FACTORIES[data](createRandomGenerator(seed))) {
@@ -56,7 +65,7 @@ export async function seedDatabase(
     });
     for (const { photoCaptions, ...stumpFields } of stumps) {
       const stump = { ...stumpFields, id: randomUUID() };
-      const addedPhotos = await createPhotos(photoStorage, { ...stump, photoCaptions });
+      const addedPhotos = await createPhotos(writeImage, { ...stump, photoCaptions });
       await stumpRepo.saveStump(inventoryId, stump, { ...NO_PHOTO_CHANGES, addedPhotos });
     }
   }
@@ -64,7 +73,7 @@ export async function seedDatabase(
 }
 
 function createPhotos(
-  photoStorage: PhotoStorage,
+  writeImage: ImageWriter,
   stump: DatasetStump & { id: string },
 ): Promise<Photo[]> {
   return Promise.all(
@@ -76,7 +85,7 @@ function createPhotos(
         id,
         stumpId: stump.id,
         ...paths,
-        ...(await photoStorage.savePhoto(drawStumpImage(minute), paths)),
+        ...(await writeImage(minute, paths)),
         caption,
         takenAt: FIRST_PHOTO_TIME + minute * 60_000,
         latitude: stump.location?.latitude ?? null,
