@@ -9,8 +9,8 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 export function GalleryPhotoScreen({ route }: ScreenProps<'GalleryPhoto'>) {
   const { inventoryId, photoId } = route.params;
   const { t } = useLocalizer();
-  const { mutateAsync: updateCaption } = useUpdateCaption();
-  const { mutateAsync: deletePhoto } = useDeletePhoto();
+  const { mutateAsync: updateCaption } = useUpdateCaption(inventoryId);
+  const { mutateAsync: deletePhoto } = useDeletePhoto(inventoryId);
   const openStumpForm = useOpenStumpForm(inventoryId);
   return (
     <QueryScreen query={useInventoryPhotos(inventoryId)}>

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import pTimeout from 'p-timeout';
 
-import { createPhotoPaths, type Photo } from '@/lib/model/photo';
+import { createPhotoPaths, type InventoryPhoto, type Photo } from '@/lib/model/photo';
 import type { CameraHandle } from '@/lib/services/photo-services';
 import { useServices } from '@/lib/services/services-context';
 
@@ -24,16 +24,38 @@ export function useCountInventoryPhotos() {
   return useRepositories().photoRepo.countInventoryPhotos;
 }
 
-export function useUpdateCaption() {
+export function useUpdateCaption(inventoryId: string) {
   const { photoRepo } = useRepositories();
+  const updateCachedPhotos = useUpdateCachedPhotos(inventoryId);
   return useMutation({
-    mutationFn: ({ id, caption }: Pick<Photo, 'id' | 'caption'>) =>
-      photoRepo.updateCaption(id, caption),
+    async mutationFn({ id, caption }: Pick<Photo, 'id' | 'caption'>) {
+      await photoRepo.updateCaption(id, caption);
+      updateCachedPhotos((photos) =>
+        photos.map((photo) => (photo.id === id ? { ...photo, caption } : photo)),
+      );
+    },
   });
 }
 
-export function useDeletePhoto() {
-  return useMutationWithFileCleanup(useRepositories().photoRepo.deletePhoto);
+export function useDeletePhoto(inventoryId: string) {
+  const { photoRepo } = useRepositories();
+  const updateCachedPhotos = useUpdateCachedPhotos(inventoryId);
+  return useMutationWithFileCleanup(async (photoId: string) => {
+    const removedPhotos = await photoRepo.deletePhoto(photoId);
+    updateCachedPhotos((photos) => photos.filter(({ id }) => id !== photoId));
+    return removedPhotos;
+  });
+}
+
+/** Shows a committed change at once, before all of the inventory's photos are read again. */
+function useUpdateCachedPhotos(inventoryId: string) {
+  const queryClient = useQueryClient();
+  return (applyChange: (photos: InventoryPhoto[]) => InventoryPhoto[]) => {
+    queryClient.setQueryData<InventoryPhoto[]>(
+      queryKeys.photos(inventoryId),
+      (photos) => photos && applyChange(photos),
+    );
+  };
 }
 
 /** Returns a function that takes a picture and stores its files. Saving the stump adds the row. */

@@ -17,6 +17,15 @@ async function saveCaption(caption) {
   await pressButton('Save');
 }
 
+/** Simulates a large inventory, whose photos take a long time to read. */
+function suspendReads({ connection }) {
+  const { executeStatement } = connection;
+  connection.executeStatement = (statement, parameters) =>
+    statement.startsWith('select')
+      ? new Promise(() => {})
+      : executeStatement(statement, parameters);
+}
+
 test('shows an empty state without photos', async () => {
   await openGallery({ stumps: [{}] });
   expect(screen.getByText('No photos yet')).toBeOnTheScreen();
@@ -44,6 +53,22 @@ test('stores an edited caption', async () => {
   await saveCaption(' Cut face ');
   expect(screen.getByText('Cut face')).toBeOnTheScreen();
   expect(device.database.selectRows('select caption from photos')).toEqual([['Cut face']]);
+});
+
+test('shows an edited caption before the photos are read again', async () => {
+  const { device } = await openGallery();
+  suspendReads(device.database);
+  await saveCaption('Cut face');
+  expect(screen.getByText('Cut face')).toBeOnTheScreen();
+});
+
+test('removes a deleted photo before the photos are read again', async () => {
+  const { device } = await openGallery({ stumps: [{}], photosPerStump: 2 });
+  suspendReads(device.database);
+  await pressButton('Stump 1, photo 1');
+  await pressButton('Delete photo');
+  await pressButton('Delete');
+  expect(screen.getByText(/^1 of 1/)).toBeOnTheScreen();
 });
 
 test('rejects a caption of 201 characters', async () => {
