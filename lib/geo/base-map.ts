@@ -19,6 +19,7 @@ export interface BaseMap {
   countyBorders: Shape[];
   rivers: Shape[];
   counties: NamedPoint[];
+  /** Ordered by descending population, as is `otherLocalities`. */
   countySeats: NamedPoint[];
   otherLocalities: NamedPoint[];
 }
