@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, layout, Row, useSurfaceStyles } from '@/components/ui/layout';
@@ -56,9 +56,12 @@ function DamagePart({
 }) {
   return (
     <Row gap="md" accessible style={styles.part}>
-      <View style={layout.fill}>
-        <StepLineText line={formula ? [`${label}: `, ...formula] : [label]} />
-      </View>
+      <Row gap="xs" style={styles.description}>
+        <AppText variant="secondary" style={layout.shrink}>
+          {formula ? `${label}:` : label}
+        </AppText>
+        {formula && <StepLineText line={formula} />}
+      </Row>
       <AppText variant="secondary" color="onSurface">
         {amount}
       </AppText>
@@ -66,4 +69,9 @@ function DamagePart({
   );
 }
 
-const styles = StyleSheet.create({ part: { alignItems: 'flex-end' }, note: { marginTop: 4 } });
+const styles = StyleSheet.create({
+  part: { alignItems: 'flex-end' },
+  // A formula that does not fit beside its label moves to the next line as a whole.
+  description: { flex: 1, flexWrap: 'wrap' },
+  note: { marginTop: 4 },
+});

@@ -42,7 +42,7 @@ export function LiveCrossSection({ diameters, overBark, focusedName }: LiveCross
         label="D2"
         path={`M0,${-radiusY}V${radiusY}`}
         labelX={3.5}
-        labelY={radiusY * 0.6}
+        labelY={Math.min(radiusX, radiusY) * 0.6}
         isFocused={focusedName === 'd2Cm'}
       />
     </CrossSection>

@@ -24,6 +24,7 @@ export function LocationField({ capture }: { capture: LocationCapture }) {
   const { form } = useStumpForm();
   const location = useWatch({ control: form.control, name: 'location' });
   const buttonStyle = {
+    paddingHorizontal: spacing.sm,
     flexGrow: 1,
     flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
   };

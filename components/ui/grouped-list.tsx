@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
   link: { gap: spacing.sm },
   item: { flexWrap: 'wrap', paddingVertical: 10 },
-  itemText: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  itemText: { flexGrow: 1, flexShrink: 1, flexBasis: '47%' },
 });

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: COLUMN_GAP,
+    rowGap: spacing.sm,
   },
   figure: { maxWidth: '100%' },
 });

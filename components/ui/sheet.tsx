@@ -8,7 +8,7 @@ import { useLocalizer } from '@/lib/i18n/use-localizer';
 
 import { AppText } from './app-text';
 import { IconButton } from './button';
-import { Column, layout, Row } from './layout';
+import { Column, Row } from './layout';
 import { Overlay } from './overlay';
 import { createStyleHook } from './use-theme';
 
@@ -48,7 +48,7 @@ export function SheetFrame({ title, onClose, children }: SheetProps) {
           ]}
         >
           <Row style={styles.header}>
-            <AppText variant="heading" role="heading" style={layout.fill}>
+            <AppText variant="heading" role="heading" style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -71,5 +71,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.background,
   },
   header: { padding: spacing.sm, paddingLeft: spacing.page },
+  title: { flex: 1, paddingVertical: spacing.sm },
   section: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
 }));

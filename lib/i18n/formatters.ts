@@ -60,8 +60,9 @@ export function createFormatters(language: Language) {
     return `${formatDecimal(lowerBoundCm)}–${formatDecimal(upperBoundCm)}`;
   }
 
+  /** Uses no-break spaces, so that a date stays on one line. */
   function formatDate(date: IsoDate): string {
-    return dateFormat.format(new Date(date));
+    return dateFormat.format(new Date(date)).replaceAll(' ', '\u00a0');
   }
 
   /** Formats milliseconds since the Unix epoch in the device's time zone, on a 24-hour clock. */

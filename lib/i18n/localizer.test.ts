@@ -27,8 +27,8 @@ test('formats a stored volume with the decimal places of its inventory', () => {
 });
 
 test('formats a date in each language', () => {
-  expect(en.formatDate('2027-01-07')).toBe('7 Jan 2027');
-  expect(ro.formatDate('2027-01-07')).toBe('7 ian. 2027');
+  expect(en.formatDate('2027-01-07')).toBe('7\u00a0Jan\u00a02027');
+  expect(ro.formatDate('2027-01-07')).toBe('7\u00a0ian.\u00a02027');
 });
 
 test.each([

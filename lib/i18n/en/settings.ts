@@ -8,10 +8,10 @@ export const settings = {
   defaultFunctionalType: 'Default functional type',
   rounding: 'Volume rounding',
   roundingSample:
-    'The number of decimals changes the value. Sample: {{species}}, {{diameters}} cm, {{price}} {{multiplier}}.',
+    'The number of decimals changes the value. Sample: {{species}}, {{diameters}}\u00a0cm, {{price}} {{multiplier}}.',
   measuring: 'Measuring',
   diameterLimits: 'Diameter limits',
-  diameterLimitsSummary: '{{min}} to {{max}} cm, ratio up to {{ratio}}',
+  diameterLimitsSummary: '{{min}} to {{max}}\u00a0cm, ratio up to {{ratio}}',
   diameterLimitsNote:
     'A diameter outside the limits cannot be saved. A ratio between D1 and D2 above the maximum gives a warning. Saved stumps do not change.',
   minDiameter: 'Minimum diameter',
@@ -31,9 +31,9 @@ export const settings = {
   mapData: 'Map data',
   mapCredits: 'Natural Earth (public domain) and GeoNames (CC BY 4.0), simplified.',
   errors: {
-    minTooLow: 'The minimum must be at least {{limit}} cm, where the legal table starts',
+    minTooLow: 'The minimum must be at least {{limit}}\u00a0cm, where the legal table starts',
     minNotBelowMax: 'The minimum must be below the maximum',
-    maxTooHigh: 'The maximum can be at most {{limit}} cm',
+    maxTooHigh: 'The maximum can be at most {{limit}}\u00a0cm',
     ratioTooLow: 'The ratio must be at least 1',
   },
 } as const;

@@ -13,8 +13,9 @@ export const stump = {
   savedWithoutLocation: 'Stump {{number}} saved without location',
   ratioWarning: 'Check perpendicular measurement',
   errors: {
-    diameterRange: '{{name}} must be a number between {{min}} and {{max}} cm',
-    diameterDecimals: '{{name}} must be between {{min}} and {{max}} cm, with at most 2 decimals',
+    diameterRange: '{{name}} must be a number between {{min}} and {{max}}\u00a0cm',
+    diameterDecimals:
+      '{{name}} must be between {{min}} and {{max}}\u00a0cm, with at most 2 decimals',
     numberRange: 'The stump number must be a whole number from 1 to {{max, number}}',
     duplicateNumber: 'Stump {{number}} already exists in this inventory',
     inventoryFullTitle: 'This inventory is full',

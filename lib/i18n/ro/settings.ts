@@ -11,10 +11,10 @@ export const settings: RomanianMessages['settings'] = {
   defaultFunctionalType: 'Tip funcțional implicit',
   rounding: 'Rotunjirea volumului',
   roundingSample:
-    'Numărul de zecimale schimbă valoarea. Exemplu: {{species}}, {{diameters}} cm, {{price}} {{multiplier}}.',
+    'Numărul de zecimale schimbă valoarea. Exemplu: {{species}}, {{diameters}}\u00a0cm, {{price}} {{multiplier}}.',
   measuring: 'Măsurare',
   diameterLimits: 'Limitele diametrelor',
-  diameterLimitsSummary: 'De la {{min}} la {{max}} cm, raport de cel mult {{ratio}}',
+  diameterLimitsSummary: 'De la {{min}} la {{max}}\u00a0cm, raport de cel mult {{ratio}}',
   diameterLimitsNote:
     'Un diametru în afara limitelor nu poate fi salvat. Un raport între D1 și D2 peste cel maxim dă un avertisment. Cioatele salvate nu se schimbă.',
   minDiameter: 'Diametru minim',
@@ -34,9 +34,10 @@ export const settings: RomanianMessages['settings'] = {
   mapData: 'Datele hărții',
   mapCredits: 'Natural Earth (domeniu public) și GeoNames (CC BY 4.0), simplificate.',
   errors: {
-    minTooLow: 'Minimul trebuie să fie de cel puțin {{limit}} cm, de unde începe tabelul legal',
+    minTooLow:
+      'Minimul trebuie să fie de cel puțin {{limit}}\u00a0cm, de unde începe tabelul legal',
     minNotBelowMax: 'Minimul trebuie să fie mai mic decât maximul',
-    maxTooHigh: 'Maximul poate fi de cel mult {{limit}} cm',
+    maxTooHigh: 'Maximul poate fi de cel mult {{limit}}\u00a0cm',
     ratioTooLow: 'Raportul trebuie să fie cel puțin 1',
   },
 };

@@ -15,8 +15,9 @@ export const stump: RomanianMessages['stump'] = {
   savedWithoutLocation: 'Cioata {{number}} a fost salvată fără poziție',
   ratioWarning: 'Verifică măsurarea perpendiculară',
   errors: {
-    diameterRange: '{{name}} trebuie să fie un număr între {{min}} și {{max}} cm',
-    diameterDecimals: '{{name}} trebuie să fie între {{min}} și {{max}} cm, cu cel mult 2 zecimale',
+    diameterRange: '{{name}} trebuie să fie un număr între {{min}} și {{max}}\u00a0cm',
+    diameterDecimals:
+      '{{name}} trebuie să fie între {{min}} și {{max}}\u00a0cm, cu cel mult 2 zecimale',
     numberRange: 'Numărul cioatei trebuie să fie un întreg de la 1 la {{max, number}}',
     duplicateNumber: 'Cioata {{number}} există deja în această inventariere',
     inventoryFullTitle: 'Inventarierea este plină',
