@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -21,11 +21,7 @@ export function installSourcePackages(): void {
   });
 }
 
-export function loadSourceModule<Exports>(packageName: string): Exports {
-  return createRequire(path.resolve(INSTALL_DIRECTORY, 'package.json'))(packageName) as Exports;
-}
-
-export function readSourceJson<Content>(packagePath: string): Content {
-  const filePath = path.join(INSTALL_DIRECTORY, 'node_modules', packagePath);
-  return JSON.parse(readFileSync(filePath, 'utf8')) as Content;
+/** Loads a data package, or a JSON file inside one. */
+export function loadSourceModule<Exports>(modulePath: string): Exports {
+  return createRequire(path.resolve(INSTALL_DIRECTORY, 'package.json'))(modulePath) as Exports;
 }
