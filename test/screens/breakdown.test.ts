@@ -37,6 +37,8 @@ test('calculates both parts of the legal damage', async () => {
 
   await pressButton('How it is calculated');
 
+  expect(screen.getByText('k 5.775 × 164.00')).toBeOnTheScreen();
+  expect(screen.getByText('947.10 × 0.7')).toBeOnTheScreen();
   expect(screen.root).toHaveTextContent(/Tree damage:\s*k 5\.775 × 164\.00/);
   expect(screen.root).toHaveTextContent(/Lost forest functions:\s*947\.10 × 0\.7/);
   expect(screen.getByText('1,610.07')).toBeOnTheScreen();
