@@ -56,6 +56,13 @@ export async function takePhotos(photoCount) {
   await pressButton('Done');
 }
 
+/** Expects the photo viewer to be open. */
+export async function saveCaption(caption) {
+  await pressButton('Caption');
+  await enterText('Caption', caption);
+  await pressButton('Save');
+}
+
 export async function changeAppState(state) {
   AppState.currentState = state;
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));

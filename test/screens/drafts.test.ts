@@ -9,6 +9,7 @@ import {
   enterText,
   pressButton,
   pressTab,
+  saveCaption,
   takePhotos,
 } from '@/test/user-actions';
 
@@ -129,11 +130,6 @@ test('a draft is written at once when the app enters the background', async () =
 });
 
 test("a caption saved in the gallery replaces the draft's older one", async () => {
-  async function saveCaption(caption) {
-    await pressButton('Caption');
-    await enterText('Caption', caption);
-    await pressButton('Save');
-  }
   const { device } = await openInventory({ stumps: [{}], photosPerStump: 1 });
   await pressButton(/40 \/ 44/);
   await pressButton('Photo 1');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { openInventory } from '@/test/render-app';
-import { enterText, pressButton, pressTab } from '@/test/user-actions';
+import { pressButton, pressTab, saveCaption } from '@/test/user-actions';
 
 async function openGallery(options = { stumps: [{}], photosPerStump: 1 }) {
   const seeded = await openInventory(options);
@@ -10,11 +10,9 @@ async function openGallery(options = { stumps: [{}], photosPerStump: 1 }) {
   return seeded;
 }
 
-async function saveCaption(caption) {
+async function captionFirstPhoto(caption) {
   await pressButton('Stump 1, photo 1');
-  await pressButton('Caption');
-  await enterText('Caption', caption);
-  await pressButton('Save');
+  await saveCaption(caption);
 }
 
 /** Simulates a large inventory, whose photos take a long time to read. */
@@ -50,7 +48,7 @@ test('shows a placeholder for a missing file', async () => {
 
 test('stores an edited caption', async () => {
   const { device } = await openGallery();
-  await saveCaption(' Cut face ');
+  await captionFirstPhoto(' Cut face ');
   expect(screen.getByText('Cut face')).toBeOnTheScreen();
   expect(device.database.selectRows('select caption from photos')).toEqual([['Cut face']]);
 });
@@ -58,7 +56,7 @@ test('stores an edited caption', async () => {
 test('shows an edited caption before the photos are read again', async () => {
   const { device } = await openGallery();
   suspendReads(device.database);
-  await saveCaption('Cut face');
+  await captionFirstPhoto('Cut face');
   expect(screen.getByText('Cut face')).toBeOnTheScreen();
 });
 
@@ -73,7 +71,7 @@ test('removes a deleted photo before the photos are read again', async () => {
 
 test('rejects a caption of 201 characters', async () => {
   await openGallery();
-  await saveCaption('x'.repeat(201));
+  await captionFirstPhoto('x'.repeat(201));
   expect(screen.getByText('Use at most 200 characters; this has 201')).toBeOnTheScreen();
 });
 
